@@ -1,0 +1,40 @@
+// A zone behind UTC with daylight saving time exposes date arithmetic that assumes UTC.
+process.env.TZ = 'America/Detroit';
+
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  '@noble/.*',
+  'text-readability',
+  'syllable',
+  'normalize-strings',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+const PLATFORM_TESTS = [
+  '<rootDir>/src/platform/native/**/*.test.ts?(x)',
+  '<rootDir>/tests/acceptance/**/*.test.ts?(x)',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['<rootDir>/{src,dev,tests}/**/*.test.ts?(x)']),
+    createProject('android', PLATFORM_TESTS),
+  ],
+};

@@ -139,3 +139,14 @@ export const rentEntries = sqliteTable(
   },
   (table) => [index('rentEntriesByDate').on(table.date, table.addedAt)],
 );
+
+/** At most one row, from the moment that the recovery code is created. */
+export const backupState = sqliteTable('backupState', {
+  recoveryCode: text().primaryKey(),
+  isCodeConfirmed: createFlagColumn(),
+  /** Incremented by the triggers of `createChangeTriggers`. */
+  changeCount: integer().notNull().default(0),
+  /** The `changeCount` of the case in the last saved backup. */
+  savedChangeCount: integer(),
+  savedAt: integer(),
+});

@@ -7,6 +7,14 @@ CREATE TABLE `answers` (
 	FOREIGN KEY (`caseId`) REFERENCES `cases`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `backupState` (
+	`recoveryCode` text PRIMARY KEY NOT NULL,
+	`isCodeConfirmed` integer DEFAULT false NOT NULL,
+	`changeCount` integer DEFAULT 0 NOT NULL,
+	`savedChangeCount` integer,
+	`savedAt` integer
+);
+--> statement-breakpoint
 CREATE TABLE `cases` (
 	`id` text PRIMARY KEY NOT NULL,
 	`state` text,

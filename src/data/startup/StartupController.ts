@@ -1,0 +1,86 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { PlatformServices } from '@/platform/PlatformServices';
+import { runCleanup } from '@/storage/runCleanup';
+
+import { deleteAllAndLaunch, launchApp, type LaunchResult } from './launch';
+import { deleteOrphanedFiles } from './orphanedFiles';
+import type { Startup } from './storageContext';
+
+/** Listing the files takes longer on a large case, so it waits until the first screen is up. */
+const ORPHAN_CLEANUP_DELAY_MS = 500;
+
+export interface Session {
+  /** Increments with each launch. */
+  id: number;
+  startup: Startup;
+  queryClient: QueryClient;
+}
+
+function createQueryClient(): QueryClient {
+  // The default network mode pauses every query and mutation while the phone is offline.
+  const sharedOptions = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({
+    defaultOptions: {
+      queries: { ...sharedOptions, staleTime: Infinity },
+      mutations: sharedOptions,
+    },
+  });
+}
+
+/** Owns the open storage. Its operations run one at a time, in the order of the calls. */
+export class StartupController {
+  private session: Session | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
+  private orphanCleanupTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly services: PlatformServices,
+    private readonly onSession: (session: Session) => void,
+  ) {}
+
+  restart = (): Promise<void> =>
+    this.enqueue(async () => {
+      this.closeStorage();
+      this.startSession(await launchApp(this.services));
+    });
+
+  deleteAllData = (): Promise<void> =>
+    this.enqueue(async () => {
+      const storage = this.session?.startup.storage ?? null;
+      this.startSession(await deleteAllAndLaunch(this.services, storage));
+    });
+
+  stop(): Promise<void> {
+    return this.enqueue(() => this.closeStorage());
+  }
+
+  private enqueue(operation: () => void | Promise<void>): Promise<void> {
+    const result = this.queue.then(() => {
+      clearTimeout(this.orphanCleanupTimer);
+      return operation();
+    });
+    this.queue = Promise.allSettled([result]);
+    return result;
+  }
+
+  private closeStorage(): void {
+    this.session?.startup.storage?.close();
+  }
+
+  private startSession(result: LaunchResult): void {
+    this.session = {
+      id: (this.session?.id ?? 0) + 1,
+      startup: { ...result, restart: this.restart, deleteAllData: this.deleteAllData },
+      queryClient: createQueryClient(),
+    };
+    this.onSession(this.session);
+
+    const { storage } = result;
+    if (!storage) return;
+    this.orphanCleanupTimer = setTimeout(
+      () => void runCleanup(() => deleteOrphanedFiles(storage)),
+      ORPHAN_CLEANUP_DELAY_MS,
+    );
+  }
+}

@@ -1,0 +1,43 @@
+import type { PlatformServices } from '@/platform/PlatformServices';
+import { type CaseStorage, openCaseStorage } from '@/storage/openCaseStorage';
+import { StorageError } from '@/storage/StorageError';
+import { deleteAllTemporaryFiles } from '@/storage/temporaryFiles';
+
+import { initializeSettings } from '../settings/settingsRepository';
+import { deleteAllData, isDeletionPending } from './deleteAllData';
+import type { Startup } from './storageContext';
+
+export type LaunchResult = Pick<Startup, 'status' | 'storage' | 'remainingData'>;
+
+async function openAndInitialize(services: PlatformServices): Promise<LaunchResult> {
+  let storage: CaseStorage | null = null;
+  try {
+    storage = await openCaseStorage(services);
+    initializeSettings(storage.db);
+    return { status: 'ready', storage, remainingData: [] };
+  } catch (error) {
+    storage?.close();
+    const status = error instanceof StorageError ? error.failure : 'open_failed';
+    return { status, storage: null, remainingData: [] };
+  }
+}
+
+/** Opens a new, empty storage only when the deletion left nothing to report. */
+export async function deleteAllAndLaunch(
+  services: PlatformServices,
+  openStorage: CaseStorage | null,
+): Promise<LaunchResult> {
+  const remainingData = await deleteAllData(services, openStorage);
+  if (remainingData.length === 0) return openAndInitialize(services);
+  return { status: 'deletion_incomplete', storage: null, remainingData };
+}
+
+/** No step reads more than a fixed number of rows or files, whatever the size of the case. */
+export async function launchApp(services: PlatformServices): Promise<LaunchResult> {
+  if (isDeletionPending(services.fileSystem)) return deleteAllAndLaunch(services, null);
+
+  const result = await openAndInitialize(services);
+  // Ends before any screen mounts, so it cannot delete a file that a screen is using.
+  await deleteAllTemporaryFiles(services);
+  return result;
+}

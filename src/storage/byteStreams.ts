@@ -1,0 +1,80 @@
+import type { FileReader, FileSystem } from '@/platform/storageServices';
+
+import { concatBytes } from './bytes';
+import { type TaskOptions, throwIfCancelled } from './cancellation';
+import { assertFreeSpace } from './freeSpace';
+
+/** Returns the next `byteCount` bytes of a stream, or fewer at its end. */
+export type ReadBytes = (byteCount: number) => Promise<Uint8Array>;
+
+/** Reads a file from its start. Each read checks `signal` and reports progress. */
+export function createFileSource(
+  reader: FileReader,
+  { signal, onProgress }: TaskOptions = {},
+): ReadBytes {
+  const { sizeBytes } = reader;
+  let offset = 0;
+
+  return async (byteCount) => {
+    throwIfCancelled(signal);
+    const expectedCount = Math.min(byteCount, sizeBytes - offset);
+    if (expectedCount === 0) return new Uint8Array();
+
+    const bytes = await reader.read(offset, expectedCount);
+    if (bytes.length !== expectedCount) {
+      throw new Error(`Read ${bytes.length} of ${expectedCount} bytes at offset ${offset}`);
+    }
+    offset += bytes.length;
+    onProgress?.(offset / sizeBytes);
+    return bytes;
+  };
+}
+
+/** Reads across the boundaries of `parts`. */
+export function createIteratorSource(
+  parts: AsyncIterator<Uint8Array, void> | Iterator<Uint8Array, void>,
+): ReadBytes {
+  let unreadBytes: Uint8Array = new Uint8Array();
+
+  return async (byteCount) => {
+    const slices: Uint8Array[] = [];
+    let missingCount = byteCount;
+    while (missingCount > 0) {
+      if (unreadBytes.length === 0) {
+        const next = await parts.next();
+        if (next.done) break;
+        unreadBytes = next.value;
+      }
+      const slice = unreadBytes.subarray(0, missingCount);
+      unreadBytes = unreadBytes.subarray(slice.length);
+      missingCount -= slice.length;
+      slices.push(slice);
+    }
+    return concatBytes(slices);
+  };
+}
+
+/** Writes `parts` to `uri`, and deletes the file after any failure. */
+export async function writeFile(
+  fileSystem: FileSystem,
+  uri: string,
+  parts: AsyncIterable<Uint8Array>,
+): Promise<void> {
+  try {
+    const writer = fileSystem.openWriter(uri);
+    try {
+      for await (const part of parts) {
+        await writer.append(part).catch((error: unknown) => {
+          // The platforms report a full disk as a generic write error.
+          assertFreeSpace(fileSystem, part.length);
+          throw error;
+        });
+      }
+    } finally {
+      writer.close();
+    }
+  } catch (error) {
+    fileSystem.delete(uri);
+    throw error;
+  }
+}

@@ -1,0 +1,75 @@
+import type { Cipher, CipherKey } from '@/platform/storageServices';
+
+import { concatBytes, encodeUint32, encodeUtf8, startsWithBytes } from './bytes';
+import type { ReadBytes } from './byteStreams';
+
+// docs/security.md specifies this format.
+
+export const CHUNK_BYTES = 1024 * 1024;
+const NONCE_AND_TAG_BYTES = 12 + 16;
+const ENCRYPTED_CHUNK_BYTES = CHUNK_BYTES + NONCE_AND_TAG_BYTES;
+
+const FORMAT_VERSION = 1;
+const HEADER_PREFIX = concatBytes([encodeUtf8('CASE'), Uint8Array.of(FORMAT_VERSION)]);
+const STREAM_ID_BYTES = 16;
+const HEADER_BYTES = HEADER_PREFIX.length + STREAM_ID_BYTES;
+
+/** The file is missing, was altered, or was encrypted with another key. */
+export class UnreadableFileError extends Error {
+  override readonly name = 'UnreadableFileError';
+}
+
+function createAdditionalData(
+  header: Uint8Array,
+  chunkIndex: number,
+  isFinal: boolean,
+  name: string,
+): Uint8Array {
+  const finalFlag = Uint8Array.of(isFinal ? 1 : 0);
+  return concatBytes([header, encodeUint32(chunkIndex), finalFlag, encodeUtf8(name)]);
+}
+
+/** Yields the header, then each encrypted chunk. Decryption needs the same `name`. */
+export async function* encryptChunks(
+  cipher: Cipher,
+  key: CipherKey,
+  name: string,
+  readPlaintext: ReadBytes,
+): AsyncGenerator<Uint8Array, void> {
+  const header = concatBytes([HEADER_PREFIX, await cipher.getRandomBytes(STREAM_ID_BYTES)]);
+  yield header;
+
+  for (let chunkIndex = 0; ; chunkIndex++) {
+    const plaintext = await readPlaintext(CHUNK_BYTES);
+    const isFinal = plaintext.length < CHUNK_BYTES;
+    yield await key.encrypt(plaintext, createAdditionalData(header, chunkIndex, isFinal, name));
+    if (isFinal) return;
+  }
+}
+
+/** Yields each plaintext chunk once it is authenticated. Throws `UnreadableFileError`. */
+export async function* decryptChunks(
+  key: CipherKey,
+  name: string,
+  readCiphertext: ReadBytes,
+): AsyncGenerator<Uint8Array, void> {
+  const header = await readCiphertext(HEADER_BYTES);
+  if (!startsWithBytes(header, HEADER_PREFIX)) {
+    throw new UnreadableFileError(`${name} has no version ${FORMAT_VERSION} header`);
+  }
+
+  for (let chunkIndex = 0; ; chunkIndex++) {
+    const encryptedChunk = await readCiphertext(ENCRYPTED_CHUNK_BYTES);
+    if (encryptedChunk.length < NONCE_AND_TAG_BYTES) {
+      throw new UnreadableFileError(`${name} is truncated at chunkIndex ${chunkIndex}`);
+    }
+    const isFinal = encryptedChunk.length < ENCRYPTED_CHUNK_BYTES;
+    yield await key
+      .decrypt(encryptedChunk, createAdditionalData(header, chunkIndex, isFinal, name))
+      .catch((cause: unknown) => {
+        const message = `chunkIndex ${chunkIndex} failed authentication in ${name}`;
+        throw new UnreadableFileError(message, { cause });
+      });
+    if (isFinal) return;
+  }
+}

@@ -1,0 +1,90 @@
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { FileSystem } from '@/platform/storageServices';
+
+import { runCleanup, runCleanups } from './runCleanup';
+
+export const SHARE_GRACE_PERIOD_MS = 5 * 60 * 1000;
+
+/** At four UTF-8 bytes each, the name stays below the 255-byte limit of both platforms. */
+const MAX_NAME_CODE_POINTS = 60;
+const DEFAULT_BASE_NAME = 'document';
+/** Includes the variation selector, a combining mark that follows many emoji. */
+const UNSAFE_CHARACTERS = /(?:[^\p{L}\p{N}\p{M}.,'()$&_-]|\uFE0F)+/gu;
+const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
+
+function getTemporaryDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}plaintext/`;
+}
+
+/** Returns a name that every common file system accepts. `extension` has no leading dot. */
+export function createFileName(title: string, extension: string): string {
+  const safeTitle = title.normalize('NFC').replace(UNSAFE_CHARACTERS, ' ').trim();
+  const baseName = Array.from(safeTitle)
+    .slice(0, MAX_NAME_CODE_POINTS)
+    .join('')
+    .replace(OUTER_DOTS_AND_SPACES, '');
+  return `${baseName || DEFAULT_BASE_NAME}.${extension}`;
+}
+
+/** Returns the URI for a new file, in a directory of its own so that titles cannot collide. */
+export function createTemporaryFile(
+  { fileSystem, cipher }: Pick<PlatformServices, 'fileSystem' | 'cipher'>,
+  title: string,
+  extension: string,
+): string {
+  const directoryUri = `${getTemporaryDirectory(fileSystem)}${cipher.createUuid()}/`;
+  fileSystem.createDirectory(directoryUri);
+  return directoryUri + encodeURIComponent(createFileName(title, extension));
+}
+
+/** Deletes a file from `createTemporaryFile` with its directory, if present. */
+export function deleteTemporaryFile(
+  { fileSystem }: Pick<PlatformServices, 'fileSystem'>,
+  uri: string,
+): void {
+  if (!uri.startsWith(getTemporaryDirectory(fileSystem))) {
+    throw new Error('uri was not returned by createTemporaryFile');
+  }
+  fileSystem.delete(uri.slice(0, uri.lastIndexOf('/') + 1));
+}
+
+/** Shares a file from `createTemporaryFile`, then deletes it, also when sharing fails. */
+export async function shareTemporaryFile(
+  services: Pick<PlatformServices, 'fileSystem' | 'sharing'>,
+  uri: string,
+  mimeType: string,
+): Promise<void> {
+  const { fileSystem, sharing } = services;
+  function deleteSharedCopies() {
+    deleteTemporaryFile(services, uri);
+    for (const stagedUri of sharing.listTemporaryFiles()) fileSystem.delete(stagedUri);
+  }
+
+  try {
+    await sharing.shareFile(uri, mimeType);
+  } catch (error) {
+    deleteTemporaryFile(services, uri);
+    throw error;
+  }
+  if (sharing.needsGracePeriod) {
+    setTimeout(() => void runCleanup(deleteSharedCopies), SHARE_GRACE_PERIOD_MS);
+  } else {
+    await runCleanup(deleteSharedCopies);
+  }
+}
+
+/** Deletes the plaintext of the app and of every device module. Resolves to false if any is left. */
+export function deleteAllTemporaryFiles({
+  fileSystem,
+  mediaPicker,
+  imageProcessor,
+  sharing,
+}: PlatformServices): Promise<boolean> {
+  return runCleanups([
+    () => fileSystem.delete(getTemporaryDirectory(fileSystem)),
+    ...[mediaPicker, imageProcessor, sharing].map((service) => async () => {
+      const deletions = service.listTemporaryFiles().map((uri) => () => fileSystem.delete(uri));
+      if (!(await runCleanups(deletions))) throw new Error('A temporary file was not deleted');
+    }),
+  ]);
+}

@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 
 import { sharpImageCodec } from '../../tests/support/sharpImageCodec';
 import { createFakeServices } from './createFakeServices';
+import { validatePdf } from './createLabelledViews';
 import { FakeDialogHost } from './FakeDialogHost';
 
 const FULL_SIZE = { getOutputSize: (size) => size, quality: 0.8 };
@@ -136,5 +137,14 @@ test.each(['statement-user-password.pdf', 'statement-truncated.pdf'])(
     await render(<services.PdfView uri={writeSample(services, name)} onError={onError} />);
 
     await waitFor(() => expect(onError).toHaveBeenCalled(), { timeout: 20_000 });
+  },
+);
+
+test.each(['lease-mixed-pages.pdf', 'statement-owner-password.pdf'])(
+  'the PDF view accepts %s',
+  async (name) => {
+    const bytes = new Uint8Array(readFileSync(`tests/fixtures/samples/${name}`));
+
+    await expect(validatePdf(bytes)).resolves.toBeUndefined();
   },
 );

@@ -1,3 +1,4 @@
+import type * as PdfLib from '@cantoo/pdf-lib';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
@@ -11,10 +12,11 @@ export type MediaViews = Pick<PlatformServices, 'ImageView' | 'VideoView' | 'Pdf
 const PDF_TRAILER_BYTES = 1024;
 
 /** Rejects for a PDF that is truncated, malformed or protected by a user password. */
-async function validatePdf(bytes: Uint8Array): Promise<void> {
+export async function validatePdf(bytes: Uint8Array): Promise<void> {
   const trailer = String.fromCharCode(...bytes.subarray(-PDF_TRAILER_BYTES));
   if (!trailer.includes('%%EOF')) throw new Error('The PDF has no end-of-file marker');
-  const { PDFDocument } = await import('@cantoo/pdf-lib');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- pdf-lib loads slowly, and Jest does not support import().
+  const { PDFDocument } = require('@cantoo/pdf-lib') as typeof PdfLib;
   await PDFDocument.load(bytes, { password: '' });
 }
 

@@ -10,9 +10,8 @@ import type { Startup } from './storageContext';
 /** Listing the files takes longer on a large case, so it waits until the first screen is up. */
 const ORPHAN_CLEANUP_DELAY_MS = 500;
 
-export interface Session {
-  /** Increments with each launch. */
-  id: number;
+export interface StartupState {
+  launchCount: number;
   startup: Startup;
   queryClient: QueryClient;
 }
@@ -30,25 +29,25 @@ function createQueryClient(): QueryClient {
 
 /** Owns the open storage. Its operations run one at a time, in the order of the calls. */
 export class StartupController {
-  private session: Session | null = null;
+  private state: StartupState | null = null;
   private queue: Promise<unknown> = Promise.resolve();
   private orphanCleanupTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly services: PlatformServices,
-    private readonly onSession: (session: Session) => void,
+    private readonly onStateChange: (state: StartupState) => void,
   ) {}
 
   restart = (): Promise<void> =>
     this.enqueue(async () => {
       this.closeStorage();
-      this.startSession(await launchApp(this.services));
+      this.setState(await launchApp(this.services));
     });
 
   deleteAllData = (): Promise<void> =>
     this.enqueue(async () => {
-      const storage = this.session?.startup.storage ?? null;
-      this.startSession(await deleteAllAndLaunch(this.services, storage));
+      const storage = this.state?.startup.storage ?? null;
+      this.setState(await deleteAllAndLaunch(this.services, storage));
     });
 
   stop(): Promise<void> {
@@ -65,16 +64,16 @@ export class StartupController {
   }
 
   private closeStorage(): void {
-    this.session?.startup.storage?.close();
+    this.state?.startup.storage?.close();
   }
 
-  private startSession(result: LaunchResult): void {
-    this.session = {
-      id: (this.session?.id ?? 0) + 1,
+  private setState(result: LaunchResult): void {
+    this.state = {
+      launchCount: (this.state?.launchCount ?? 0) + 1,
       startup: { ...result, restart: this.restart, deleteAllData: this.deleteAllData },
       queryClient: createQueryClient(),
     };
-    this.onSession(this.session);
+    this.onStateChange(this.state);
 
     const { storage } = result;
     if (!storage) return;

@@ -1,0 +1,33 @@
+import { DateTime } from 'luxon';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/platform/useServices';
+
+const TODAY_REFRESH_INTERVAL_MS = 60_000;
+
+/** Returns the `YYYY-MM-DD` date of `timeMs` in the phone's time zone. */
+export function getLocalDate(timeMs: number): string {
+  return DateTime.fromMillis(timeMs).toFormat('yyyy-MM-dd');
+}
+
+/** For display text such as "In 10 days". No date is derived from it. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  const options = { zone: 'utc' };
+  return DateTime.fromISO(endDate, options).diff(DateTime.fromISO(startDate, options), 'days').days;
+}
+
+/** Returns today's local date, and renders again when it changes. */
+export function useToday(): string {
+  const { clock, appState } = useServices();
+  const [today, setToday] = useState(() => getLocalDate(clock.getTimeMs()));
+  useEffect(() => {
+    const refreshToday = () => setToday(getLocalDate(clock.getTimeMs()));
+    const interval = setInterval(refreshToday, TODAY_REFRESH_INTERVAL_MS);
+    const unsubscribe = appState.subscribe(refreshToday);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
+  }, [clock, appState]);
+  return today;
+}

@@ -1,0 +1,3 @@
+import type { caseDetails as english } from '../en/caseDetails';
+
+export const caseDetails: typeof english = {};

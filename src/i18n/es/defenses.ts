@@ -1,0 +1,3 @@
+import type { defenses as english } from '../en/defenses';
+
+export const defenses: typeof english = {};

@@ -1,0 +1,3 @@
+import type { packet as english } from '../en/packet';
+
+export const packet: typeof english = {};

@@ -1,0 +1,3 @@
+import type { rent as english } from '../en/rent';
+
+export const rent: typeof english = {};

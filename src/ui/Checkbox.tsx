@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/platform/useServices';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { useColors } from './useColors';
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  /** Replaces the visible label. */
+  children?: ReactNode;
+}
+
+export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps) {
+  const colors = useColors();
+  const { haptics } = useServices();
+  const boxStyle = isChecked
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      accessibilityLabel={label}
+      onPress={() => {
+        haptics.play('selection');
+        onChange(!isChecked);
+      }}
+      style={styles.row}
+    >
+      <View style={[styles.box, boxStyle]}>
+        {isChecked && <Icon icon={Check} color="onPrimary" size={20} />}
+      </View>
+      {children ?? <Text weight="semibold">{label}</Text>}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  box: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: 8,
+  },
+});

@@ -1,0 +1,89 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { useI18n } from '@/i18n/useI18n';
+import { useServices } from '@/platform/useServices';
+
+import { Icon } from '../Icon';
+import { Row } from '../layout';
+import { ScrollToViewContext } from '../Screen';
+import { Text } from '../Text';
+import { CONTROL_MIN_HEIGHT, radius, spacing } from '../tokens';
+import { useColors } from '../useColors';
+
+export interface FieldLabelProps {
+  label: string;
+  isOptional?: boolean;
+  hint?: string;
+}
+
+interface FieldProps extends Partial<FieldLabelProps> {
+  error?: string;
+  /** `focus` scrolls to the field and moves the screen reader to it. */
+  focusRef?: Ref<{ focus: () => void }>;
+  children: ReactNode;
+}
+
+/** The label, hint and error around one input. */
+export function Field({ label, isOptional, hint, error, focusRef, children }: FieldProps) {
+  const { t } = useI18n();
+  const { accessibility } = useServices();
+  const scrollToView = use(ScrollToViewContext);
+  const fieldRef = useRef<View>(null);
+  const errorRef = useRef<View>(null);
+
+  useImperativeHandle(focusRef, () => ({
+    focus() {
+      const view = errorRef.current ?? fieldRef.current;
+      if (!view) return;
+      scrollToView?.(view);
+      accessibility.setFocus(view);
+    },
+  }));
+
+  return (
+    <View ref={fieldRef} collapsable={false} style={{ gap: 6 }}>
+      {label !== undefined && (
+        <Text variant="secondary" weight="semibold">
+          {label}
+          {isOptional && (
+            <Text variant="secondary" color="textSecondary">{` ${t('common.optional')}`}</Text>
+          )}
+        </Text>
+      )}
+      {hint !== undefined && (
+        <Text variant="secondary" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+      {error !== undefined && (
+        <View ref={errorRef} accessible role="alert">
+          <Row gap="xs" align="flex-start">
+            <Icon icon={CircleAlert} color="danger" size={20} />
+            <Text variant="secondary" weight="semibold" color="danger">
+              {error}
+            </Text>
+          </Row>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** The box of a text input, or of a button that opens a picker. */
+export function useInputStyle({ hasError = false, isActive = false } = {}): ViewStyle {
+  const colors = useColors();
+  const activeColor = isActive ? colors.primary : colors.controlBorder;
+  const borderWidth = hasError || isActive ? 2 : 1;
+  return {
+    minHeight: CONTROL_MIN_HEIGHT,
+    paddingHorizontal: 15 - borderWidth,
+    paddingVertical: spacing.md - borderWidth,
+    borderWidth,
+    borderColor: hasError ? colors.danger : activeColor,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  };
+}

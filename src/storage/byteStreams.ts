@@ -54,16 +54,35 @@ export function createIteratorSource(
   };
 }
 
+/** Produces each item while the caller processes the one before, which overlaps cipher and disk. */
+export async function* prefetchItems<Item>(
+  items: AsyncGenerator<Item, void>,
+): AsyncGenerator<Item, void> {
+  try {
+    let result = await items.next();
+    while (!result.done) {
+      const nextResult = items.next();
+      // Marks a rejection as handled until the await below throws it.
+      void Promise.allSettled([nextResult]);
+      yield result.value;
+      result = await nextResult;
+    }
+  } finally {
+    // Waits for a pending item, so that the caller can close the source afterwards.
+    await items.return();
+  }
+}
+
 /** Writes `parts` to `uri`, and deletes the file after any failure. */
 export async function writeFile(
   fileSystem: FileSystem,
   uri: string,
-  parts: AsyncIterable<Uint8Array>,
+  parts: AsyncGenerator<Uint8Array, void>,
 ): Promise<void> {
   try {
     const writer = fileSystem.openWriter(uri);
     try {
-      for await (const part of parts) {
+      for await (const part of prefetchItems(parts)) {
         await writer.append(part).catch((error: unknown) => {
           // The platforms report a full disk as a generic write error.
           assertFreeSpace(fileSystem, part.length);

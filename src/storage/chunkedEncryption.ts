@@ -1,7 +1,7 @@
 import type { Cipher, CipherKey } from '@/platform/storageServices';
 
 import { concatBytes, encodeUint32, encodeUtf8, startsWithBytes } from './bytes';
-import type { ReadBytes } from './byteStreams';
+import { prefetchItems, type ReadBytes } from './byteStreams';
 
 // docs/security.md specifies this format.
 
@@ -29,6 +29,16 @@ function createAdditionalData(
   return concatBytes([header, encodeUint32(chunkIndex), finalFlag, encodeUtf8(name)]);
 }
 
+/** The final chunk is the first one shorter than `chunkBytes`, so it can be empty. */
+async function* splitIntoChunks(readBytes: ReadBytes, chunkBytes: number) {
+  for (let chunkIndex = 0; ; chunkIndex++) {
+    const bytes = await readBytes(chunkBytes);
+    const isFinal = bytes.length < chunkBytes;
+    yield { bytes, chunkIndex, isFinal };
+    if (isFinal) return;
+  }
+}
+
 /** Yields the header, then each encrypted chunk. Decryption needs the same `name`. */
 export async function* encryptChunks(
   cipher: Cipher,
@@ -39,11 +49,9 @@ export async function* encryptChunks(
   const header = concatBytes([HEADER_PREFIX, await cipher.getRandomBytes(STREAM_ID_BYTES)]);
   yield header;
 
-  for (let chunkIndex = 0; ; chunkIndex++) {
-    const plaintext = await readPlaintext(CHUNK_BYTES);
-    const isFinal = plaintext.length < CHUNK_BYTES;
-    yield await key.encrypt(plaintext, createAdditionalData(header, chunkIndex, isFinal, name));
-    if (isFinal) return;
+  const chunks = prefetchItems(splitIntoChunks(readPlaintext, CHUNK_BYTES));
+  for await (const { bytes, chunkIndex, isFinal } of chunks) {
+    yield await key.encrypt(bytes, createAdditionalData(header, chunkIndex, isFinal, name));
   }
 }
 
@@ -58,18 +66,16 @@ export async function* decryptChunks(
     throw new UnreadableFileError(`${name} has no version ${FORMAT_VERSION} header`);
   }
 
-  for (let chunkIndex = 0; ; chunkIndex++) {
-    const encryptedChunk = await readCiphertext(ENCRYPTED_CHUNK_BYTES);
-    if (encryptedChunk.length < NONCE_AND_TAG_BYTES) {
+  const chunks = prefetchItems(splitIntoChunks(readCiphertext, ENCRYPTED_CHUNK_BYTES));
+  for await (const { bytes, chunkIndex, isFinal } of chunks) {
+    if (bytes.length < NONCE_AND_TAG_BYTES) {
       throw new UnreadableFileError(`${name} is truncated at chunkIndex ${chunkIndex}`);
     }
-    const isFinal = encryptedChunk.length < ENCRYPTED_CHUNK_BYTES;
     yield await key
-      .decrypt(encryptedChunk, createAdditionalData(header, chunkIndex, isFinal, name))
+      .decrypt(bytes, createAdditionalData(header, chunkIndex, isFinal, name))
       .catch((cause: unknown) => {
         const message = `chunkIndex ${chunkIndex} failed authentication in ${name}`;
         throw new UnreadableFileError(message, { cause });
       });
-    if (isFinal) return;
   }
 }

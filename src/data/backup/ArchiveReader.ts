@@ -95,8 +95,13 @@ export async function readArchive<Result>(
   try {
     const readFile = createFileSource(reader, options);
     const key = await deriveArchiveKey(cipher, await readHeader(cipher, readFile), code);
-    const readPlaintext = createIteratorSource(decryptChunks(key, ARCHIVE_NAME, readFile));
-    return await read(new ArchiveReader(readPlaintext, reader.sizeBytes));
+    const chunks = decryptChunks(key, ARCHIVE_NAME, readFile);
+    try {
+      return await read(new ArchiveReader(createIteratorSource(chunks), reader.sizeBytes));
+    } finally {
+      // Ends a prefetched read before the file closes.
+      await chunks.return();
+    }
   } catch (error) {
     if (!(error instanceof UnreadableFileError)) throw error;
     throw new BackupError('damaged', error.message, { cause: error });

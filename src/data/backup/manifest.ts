@@ -2,8 +2,8 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/platform/storageServices';
 import { CASE_TABLES, getPortableColumns } from '@/storage/caseTables';
-import { settings } from '@/storage/schema';
 
+import { getSettings } from '../settings/settingsRepository';
 import { BackupError } from './BackupError';
 
 export type CaseTableName = keyof typeof CASE_TABLES;
@@ -29,11 +29,9 @@ function mapCaseTables(getRows: (table: SQLiteTable, name: string) => unknown[])
 
 /** Synchronous, so the rows are one consistent snapshot. */
 export function createManifest(db: Database, createdAt: number): Manifest {
-  const settingsRow = db.select().from(settings).get();
-  if (!settingsRow) throw new Error('The settings row is missing');
   return {
     createdAt,
-    contentVersion: settingsRow.contentVersion,
+    contentVersion: getSettings(db).contentVersion,
     tables: mapCaseTables((table) => db.select(getPortableColumns(table)).from(table).all()),
   };
 }

@@ -2,8 +2,9 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/platform/storageServices';
 import { CASE_TABLES } from '@/storage/caseTables';
-import { backupState, drafts, settings } from '@/storage/schema';
+import { backupState, drafts } from '@/storage/schema';
 
+import { updateSettings } from '../settings/settingsRepository';
 import type { CaseTableName, Manifest } from './manifest';
 
 /** Keeps each statement far below SQLite's limit on bound parameters. */
@@ -30,7 +31,7 @@ export function replaceCase(db: Database, manifest: Manifest, recoveryCode: stri
 
     // With the backup's contentVersion, the next launch drops answers to retired questions.
     const { contentVersion, createdAt } = manifest;
-    transaction.update(settings).set({ onboardingDone: true, contentVersion }).run();
+    updateSettings(transaction, { onboardingDone: true, contentVersion });
     transaction
       .insert(backupState)
       .values({ recoveryCode, isCodeConfirmed: true, savedChangeCount: 0, savedAt: createdAt })

@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 
 import type {
   Accessibility,
@@ -63,13 +63,13 @@ export class FakeLinking implements Linking {
 
 export class FakeAccessibility implements Accessibility {
   readonly announcements: string[] = [];
-  focusedView: View | null = null;
+  focusedView: HostInstance | null = null;
 
   announce(message: string): void {
     this.announcements.push(message);
   }
 
-  setFocus(view: View): void {
+  setFocus(view: HostInstance): void {
     this.focusedView = view;
   }
 }

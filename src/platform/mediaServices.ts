@@ -15,7 +15,10 @@ export interface MediaPicker {
   takePhoto(): Promise<PickResult>;
   choosePhotosOrVideos(): Promise<PickResult>;
   choosePdfs(): Promise<PickResult>;
-  /** Picks one file of any type, without a copy where the platform allows it. */
+  /**
+   * Picks one file of any type. On Android the URI is the tenant's original, so never delete it:
+   * `listTemporaryFiles` lists the copy that iOS makes.
+   */
   chooseBackupFile(): Promise<PickResult>;
   /** Lists the URIs of the files and directories that the pickers left on disk. */
   listTemporaryFiles(): string[];

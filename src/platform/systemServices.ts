@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 
 export type AuthenticationResult = 'success' | 'failure' | 'no_passcode';
 
@@ -30,7 +30,7 @@ export interface Dialogs {
 
 export interface Accessibility {
   announce(message: string): void;
-  setFocus(view: View): void;
+  setFocus(view: HostInstance): void;
 }
 
 export type AppStateStatus = 'active' | 'inactive' | 'background';

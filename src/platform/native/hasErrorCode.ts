@@ -1,0 +1,4 @@
+/** Reports whether `error` is an Expo module's error with one of `codes`. */
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
+}

@@ -21,25 +21,24 @@ export interface CaptureNotice {
 
 export type FormDraftKey = `evidenceForm:${string}`;
 
-type DraftValues = Record<FormDraftKey, EvidenceFormValues> & {
+export type DraftValues = Record<FormDraftKey, EvidenceFormValues> & {
   pendingCapture: PendingCapture;
   captureNotice: CaptureNotice;
 };
+
+export type DraftKey = keyof DraftValues;
 
 /** An `itemId` of null stands for a note that has not been saved yet. */
 export function getFormDraftKey(itemId: string | null): FormDraftKey {
   return `evidenceForm:${itemId ?? 'newNote'}`;
 }
 
-export function findDraft<Key extends keyof DraftValues>(
-  db: Database,
-  key: Key,
-): DraftValues[Key] | null {
+export function findDraft<Key extends DraftKey>(db: Database, key: Key): DraftValues[Key] | null {
   const [row] = db.select().from(drafts).where(eq(drafts.key, key)).all();
   return row ? (row.value as DraftValues[Key]) : null;
 }
 
-export function saveDraft<Key extends keyof DraftValues>(
+export function saveDraft<Key extends DraftKey>(
   db: Database,
   key: Key,
   value: DraftValues[Key],
@@ -50,6 +49,6 @@ export function saveDraft<Key extends keyof DraftValues>(
     .run();
 }
 
-export function deleteDraft(db: Database, key: keyof DraftValues): void {
+export function deleteDraft(db: Database, key: DraftKey): void {
   db.delete(drafts).where(eq(drafts.key, key)).run();
 }

@@ -2,22 +2,19 @@ import type { TFunction } from 'i18next';
 
 import type { PickedFile } from '@/platform/mediaServices';
 import type { PlatformServices } from '@/platform/PlatformServices';
-import type { Database } from '@/platform/storageServices';
 import { type TaskOptions, throwIfCancelled } from '@/storage/cancellation';
 import { UnreadableFileError } from '@/storage/EncryptedFileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
 import type { CaseStorage } from '@/storage/openCaseStorage';
 import { runCleanups } from '@/storage/runCleanup';
 
-import { MAX_TITLE_LENGTH } from './evidenceForm';
+import { createDefaultTitle } from './defaultTitle';
 import {
-  countItemsOfKind,
   type EvidenceDetails,
   type EvidenceItem,
   insertEvidenceItem,
   listItemsBySha256,
 } from './evidenceRepository';
-import type { FileType } from './fileTypes';
 import { inspectFile } from './inspectFile';
 import { renderThumbnail } from './thumbnails';
 
@@ -40,13 +37,6 @@ export interface ImportedFile {
   /** With `duplicate`, nothing was stored and `item` is the existing item. */
   status: 'saved' | 'saved_damaged' | 'duplicate';
   item: EvidenceItem;
-}
-
-/** Only a PDF has a meaningful name. The pickers give photos and videos generated ones. */
-function createTitle(db: Database, t: TFunction, file: PickedFile, { kind }: FileType): string {
-  const baseName = kind === 'pdf' ? (file.name ?? '').replace(/\.pdf$/i, '') : '';
-  const title = Array.from(baseName.normalize('NFC').trim()).slice(0, MAX_TITLE_LENGTH).join('');
-  return title || t(`evidence.defaultTitles.${kind}`, { number: countItemsOfKind(db, kind) + 1 });
 }
 
 /** An item that no longer decrypts is not a duplicate, so that the tenant can add its file again. */
@@ -100,7 +90,7 @@ export async function importEvidenceFile(
       ...details,
       id,
       kind: fileType.kind,
-      title: details.title ?? createTitle(db, t, file, fileType),
+      title: details.title ?? createDefaultTitle(db, t, fileType.kind, file.name),
       eventDate: details.eventDate ?? metadata.photoDate,
       encryptedPath,
       thumbnailPath: thumbnailBytes ? thumbnailPath : null,

@@ -14,7 +14,7 @@ export type ImportResult = (ImportedFile | { status: 'failed'; failure: ImportFa
   fileName: string | null;
 };
 
-export function getImportFailure(error: unknown): ImportFailure {
+function getImportFailure(error: unknown): ImportFailure {
   if (error instanceof RejectedFileError) return error.reason;
   if (error instanceof NotEnoughSpaceError) return 'not_enough_space';
   return error instanceof CancelledError ? 'cancelled' : 'device_error';
@@ -32,7 +32,7 @@ function createFailedResult(file: PickedFile, error: unknown): ImportResult {
   return { status: 'failed', failure: getImportFailure(error), fileName: file.name };
 }
 
-/** Returns one result for each of `files`, also after a cancel, and deletes every picker copy. */
+/** Returns one result for each of `files`, also after a cancel. `deletePickerFiles` follows it. */
 export async function importPickedFiles(
   context: ImportContext,
   files: PickedFile[],
@@ -44,7 +44,6 @@ export async function importPickedFiles(
     // Android's picker truncates its copies on a full disk, and each deletion would hide that.
     assertFreeSpace(services.fileSystem, 0);
   } catch (error) {
-    await deletePickerFiles(services);
     return files.map((file) => createFailedResult(file, error));
   }
 
@@ -63,6 +62,5 @@ export async function importPickedFiles(
     // Frees the space for the next file.
     await runCleanup(() => services.fileSystem.delete(file.uri));
   }
-  await deletePickerFiles(services);
   return results;
 }

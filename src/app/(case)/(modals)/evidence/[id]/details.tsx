@@ -1,0 +1,1 @@
+export { NewDetailsScreen as default } from '@/features/evidence/form/NewDetailsScreen';

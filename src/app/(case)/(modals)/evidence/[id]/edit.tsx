@@ -1,0 +1,1 @@
+export { EditEvidenceScreen as default } from '@/features/evidence/form/EditEvidenceScreen';

@@ -1,0 +1,1 @@
+export { AddEvidenceSheet as default } from '@/features/evidence/add/AddEvidenceSheet';

@@ -1,0 +1,89 @@
+import Play from 'lucide-react-native/icons/play';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useThumbnailUri } from '@/data/evidence/evidenceHooks';
+import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
+import { useI18n } from '@/i18n/useI18n';
+import { useServices } from '@/platform/useServices';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { radius, spacing, tones } from '@/ui/tokens';
+import { useColors } from '@/ui/useColors';
+import { useIsLargeText } from '@/ui/useIsLargeText';
+import { useIsLocked } from '@/ui/useIsLocked';
+
+import { formatDuration } from './formatItem';
+import { kindIcons } from './kindIcons';
+
+/** More than four lines hold, so that the text layout never measures a whole note. */
+const NOTE_PREVIEW_LENGTH = 200;
+
+function Placeholder({ item }: { item: EvidenceItem }) {
+  const { t } = useI18n();
+  const isLargeText = useIsLargeText();
+  const { foreground } = tones[item.category];
+  if (item.noteText !== null && !isLargeText) {
+    return (
+      <Text variant="secondary" color={foreground} numberOfLines={4} style={styles.note}>
+        {item.noteText.slice(0, NOTE_PREVIEW_LENGTH)}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Icon icon={kindIcons[item.kind]} color={foreground} size={34} />
+      <Text variant="label" color={foreground}>
+        {t(`evidence.kinds.${item.kind}`)}
+      </Text>
+    </>
+  );
+}
+
+/** The decrypted preview of an item, or a placeholder in the color of its category. */
+export function Thumbnail({ item, style }: { item: EvidenceItem; style: StyleProp<ViewStyle> }) {
+  const { ImageView } = useServices();
+  const colors = useColors();
+  const uri = useThumbnailUri(useIsLocked() ? null : item);
+  const overlayStyle = { backgroundColor: colors.media };
+  return (
+    <View
+      style={[styles.frame, { backgroundColor: colors[tones[item.category].background] }, style]}
+    >
+      {uri === null ? (
+        <Placeholder item={item} />
+      ) : (
+        <ImageView
+          uri={uri}
+          accessibilityLabel={item.title}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {uri !== null && item.kind === 'video' && (
+        <View style={[styles.play, overlayStyle]}>
+          <Icon icon={Play} color="onMedia" size={20} />
+        </View>
+      )}
+      {item.durationSec !== null && (
+        <View style={[styles.duration, overlayStyle]}>
+          <Text variant="label" color="onMedia">
+            {formatDuration(item.durationSec)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, overflow: 'hidden' },
+  note: { alignSelf: 'stretch', paddingHorizontal: spacing.md },
+  play: { padding: spacing.md, borderRadius: radius.pill, opacity: 0.8 },
+  duration: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,74 @@
+import { useRouter } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { useDeleteDraft, useDraft } from '@/data/evidence/draftHooks';
+import { type CaptureNotice, getFormDraftKey } from '@/data/evidence/draftsRepository';
+import { useI18n } from '@/i18n/useI18n';
+import { Banner, ErrorBanner } from '@/ui/Banner';
+import { useAction } from '@/ui/useAction';
+
+import { kindIcons } from '../kindIcons';
+
+function CaptureNoticeBanner({ itemId }: Pick<CaptureNotice, 'itemId'>) {
+  const { t } = useI18n();
+  const router = useRouter();
+  const deleteDraft = useDeleteDraft();
+  const dismissNotice = useAction(async () => {
+    await deleteDraft('captureNotice');
+    if (itemId !== null) router.navigate(`/evidence/${itemId}/details`);
+  });
+
+  if (itemId === null) {
+    return (
+      <ErrorBanner
+        title={t('evidence.capture.lostTitle')}
+        message={t('evidence.capture.lostMessage')}
+        action={{ label: t('evidence.capture.lostAction'), onPress: dismissNotice }}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="success"
+      icon={CircleCheck}
+      isAnnounced
+      title={t('evidence.capture.recoveredTitle')}
+      message={t('evidence.capture.recoveredMessage')}
+      action={{ label: t('evidence.capture.recoveredAction'), onPress: dismissNotice }}
+    />
+  );
+}
+
+/** Reports the photo or note that an interruption left unfinished. */
+export function UnsavedWorkBanners() {
+  const { t } = useI18n();
+  const router = useRouter();
+  const captureNotice = useDraft('captureNotice');
+  const pendingCapture = useDraft('pendingCapture');
+  const noteDraft = useDraft(getFormDraftKey(null));
+  return (
+    <>
+      {captureNotice && <CaptureNoticeBanner itemId={captureNotice.itemId} />}
+      {pendingCapture && (
+        <Banner
+          title={t('evidence.capture.pendingTitle')}
+          message={t('evidence.capture.pendingMessage')}
+          action={{
+            label: t('evidence.capture.pendingAction'),
+            onPress: () => router.navigate(`/evidence/add?category=${pendingCapture.category}`),
+          }}
+        />
+      )}
+      {noteDraft && (
+        <Banner
+          icon={kindIcons.note}
+          message={t('evidence.unfinishedNote.message')}
+          action={{
+            label: t('evidence.unfinishedNote.action'),
+            onPress: () => router.navigate('/evidence/note'),
+          }}
+        />
+      )}
+    </>
+  );
+}

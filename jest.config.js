@@ -10,6 +10,8 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   '@noble/.*',
+  'fast-check',
+  'pure-rand',
   'text-readability',
   'syllable',
   'normalize-strings',

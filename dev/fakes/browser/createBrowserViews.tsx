@@ -1,12 +1,20 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { ImageViewProps, MediaViewProps } from '@/platform/views';
 
-import { createLabelledViews, type MediaViews } from '../createLabelledViews';
+import type { MediaViews } from '../createLabelledViews';
 import type { FakeFileSystem } from '../FakeFileSystem';
 
 const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
+const PDF_STYLE = {
+  ...FILL_STYLE,
+  display: 'grid',
+  alignContent: 'start',
+  gap: 16,
+  overflowY: 'auto',
+  background: 'gray',
+} as const;
 
 /** Creates views that draw the files of `fileSystem` with DOM elements. */
 export function createBrowserViews(fileSystem: FakeFileSystem): MediaViews {
@@ -62,5 +70,44 @@ export function createBrowserViews(fileSystem: FakeFileSystem): MediaViews {
     );
   }
 
-  return { ...createLabelledViews(fileSystem), ImageView, VideoView };
+  /** Appends a canvas for each page to `container`, until `signal` aborts. */
+  async function appendPdfPages(uri: string, container: HTMLElement, signal: AbortSignal) {
+    const { renderPdfPages } = await import('./renderPdfPages');
+    for await (const canvas of renderPdfPages(fileSystem.readFile(uri))) {
+      if (signal.aborted) return;
+      canvas.style.width = '100%';
+      container.append(canvas);
+    }
+  }
+
+  // Headless Chromium has no PDF plugin.
+  function PdfView({ uri, accessibilityLabel, style, onError }: MediaViewProps) {
+    const containerRef = useRef<HTMLDivElement>(null);
+    const reportError = useEffectEvent(() => onError?.());
+    useEffect(() => {
+      const container = containerRef.current;
+      if (!container) return;
+      const controller = new AbortController();
+      appendPdfPages(uri, container, controller.signal).catch(() => {
+        if (!controller.signal.aborted) reportError();
+      });
+      return () => {
+        controller.abort();
+        container.replaceChildren();
+      };
+    }, [uri]);
+    return (
+      <View style={style}>
+        <div
+          ref={containerRef}
+          role="img"
+          aria-label={accessibilityLabel}
+          tabIndex={0}
+          style={PDF_STYLE}
+        />
+      </View>
+    );
+  }
+
+  return { ImageView, VideoView, PdfView };
 }

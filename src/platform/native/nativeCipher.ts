@@ -13,7 +13,8 @@ import type { Cipher } from '../storageServices';
 
 export const nativeCipher: Cipher = {
   async importKey(keyBytes) {
-    const key = await AESEncryptionKey.import(keyBytes);
+    // `import` is typed to return the native base class.
+    const key = (await AESEncryptionKey.import(keyBytes)) as AESEncryptionKey;
     return {
       async encrypt(plaintext, additionalData) {
         const sealedData = await aesEncryptAsync(plaintext, key, { additionalData });

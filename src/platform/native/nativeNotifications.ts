@@ -1,4 +1,21 @@
-import * as ExpoNotifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  AndroidNotificationVisibility,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  PermissionStatus as SystemPermissionStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Notifications, PermissionStatus, ScheduledNotification } from '../reminderServices';
@@ -11,35 +28,35 @@ const scheduledIds = new Set<string>();
 /** Creates the Android channel, or renames it after a change of language. */
 async function setChannel(name: string): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name,
-    importance: ExpoNotifications.AndroidImportance.HIGH,
-    lockscreenVisibility: ExpoNotifications.AndroidNotificationVisibility.PRIVATE,
+    importance: AndroidImportance.HIGH,
+    lockscreenVisibility: AndroidNotificationVisibility.PRIVATE,
   });
 }
 
 async function isChannelBlocked(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
 }
 
 async function getPermission(): Promise<PermissionStatus> {
-  const { status, granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
   // Android reports `denied` before the first prompt, and `granted` with notifications off.
-  if (status !== ExpoNotifications.PermissionStatus.GRANTED) {
+  if (status !== SystemPermissionStatus.GRANTED) {
     return canAskAgain && !granted ? 'undetermined' : 'denied';
   }
   return (await isChannelBlocked()) ? 'denied' : 'granted';
 }
 
 async function scheduleNotification({ id, title, body, fireAtMs }: ScheduledNotification) {
-  await ExpoNotifications.scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: id,
     // iOS turns a date trigger into an interval, so `data` keeps the fire time.
     content: { title, body, sound: true, data: { fireAtMs } },
     trigger: {
-      type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+      type: SchedulableTriggerInputTypes.DATE,
       date: fireAtMs,
       channelId: CHANNEL_ID,
     },
@@ -61,14 +78,14 @@ export const nativeNotifications: Notifications = {
 
   async requestPermission(channelName) {
     await setChannel(channelName);
-    await ExpoNotifications.requestPermissionsAsync({
+    await requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });
     return (await getPermission()) === 'granted' ? 'granted' : 'denied';
   },
 
   async listScheduled() {
-    const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
+    const requests = await getAllScheduledNotificationsAsync();
     const notifications = requests.map(({ identifier, content }) => ({
       id: identifier,
       title: content.title ?? '',
@@ -84,22 +101,19 @@ export const nativeNotifications: Notifications = {
     await scheduleNotification(notification);
   },
 
-  cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+  cancel: (id) => cancelScheduledNotificationAsync(id),
 
   async deleteAll() {
-    await Promise.all([
-      ExpoNotifications.cancelAllScheduledNotificationsAsync(),
-      ExpoNotifications.dismissAllNotificationsAsync(),
-    ]);
+    await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);
   },
 
   subscribeToTaps(listener) {
     function reportTap() {
-      ExpoNotifications.clearLastNotificationResponse();
+      clearLastNotificationResponse();
       listener();
     }
-    const subscription = ExpoNotifications.addNotificationResponseReceivedListener(reportTap);
-    if (ExpoNotifications.getLastNotificationResponse()) reportTap();
+    const subscription = addNotificationResponseReceivedListener(reportTap);
+    if (getLastNotificationResponse()) reportTap();
     return () => subscription.remove();
   },
 };

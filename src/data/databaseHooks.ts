@@ -25,10 +25,14 @@ export function useDatabaseQuery<Data extends object | string | number | boolean
   return data.value;
 }
 
-/** Returns a function that runs `write` and then refreshes the queries of `entities`. */
+/**
+ * Returns a function that runs `write` and then refreshes the queries of `entities`. Writes that
+ * share a `queueName` run one at a time.
+ */
 export function useDatabaseMutation<Input = void, Result = void>(
   entities: Entity[],
   write: (db: Database, input: Input) => Result | Promise<Result>,
+  { queueName }: { queueName?: string } = {},
 ): (input: Input) => Promise<Result> {
   const { db } = useStorage();
   const queryClient = useQueryClient();
@@ -41,6 +45,7 @@ export function useDatabaseMutation<Input = void, Result = void>(
           queryClient.invalidateQueries({ queryKey: [entity] }),
         ),
       ),
+    scope: queueName === undefined ? undefined : { id: queueName },
     gcTime: 0,
   });
   return mutateAsync;

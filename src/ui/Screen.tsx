@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { createContext, type ReactNode, use, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -10,12 +10,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from './Button';
+import { ToastOutlet } from './Toast';
 import { CONTROL_MIN_HEIGHT, radius, spacing } from './tokens';
 import { useColors } from './useColors';
 import { useIsLargeText } from './useIsLargeText';
 
 /** Scrolls the enclosing `Screen` to one of its descendants. */
-export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+export const ScrollToViewContext = createContext<((view: ViewInstance) => void) | null>(null);
 
 interface ScreenProps {
   /** The title of the native header. It stays visible while locked, so it holds no case content. */
@@ -45,9 +46,9 @@ export function Screen({
   const bottomInset = isInTab ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
+  const contentRef = useRef<ViewInstance>(null);
 
-  function scrollToView(view: View) {
+  function scrollToView(view: ViewInstance) {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_x, y) =>
       scrollViewRef.current?.scrollTo({ y: Math.max(0, y - spacing.xl) }),
@@ -56,6 +57,7 @@ export function Screen({
 
   // At large text sizes a floating button would cover most of a row.
   const footerContent = floatingAction && isLargeText ? <Button {...floatingAction} /> : footer;
+  const contentInset = footerContent ? 0 : bottomInset;
 
   return (
     <View
@@ -79,7 +81,7 @@ export function Screen({
                 styles.content,
                 floatingAction
                   ? screenStyles.listContent
-                  : { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+                  : { paddingBottom: spacing.xl + contentInset },
               ]}
             >
               <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
@@ -91,9 +93,14 @@ export function Screen({
         {floatingAction && !isLargeText && (
           <Button
             {...floatingAction}
-            style={[styles.floatingAction, { bottom: spacing.lg + (footer ? 0 : bottomInset) }]}
+            style={[styles.floatingAction, { bottom: spacing.lg + contentInset }]}
           />
         )}
+        <ToastOutlet
+          bottom={
+            spacing.lg + contentInset + (floatingAction ? CONTROL_MIN_HEIGHT + spacing.md : 0)
+          }
+        />
       </View>
       {footerContent ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

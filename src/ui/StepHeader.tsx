@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
 
 import { useI18n } from '@/i18n/useI18n';
 
@@ -12,12 +13,16 @@ interface StepHeaderProps {
   label: string;
   fraction: number;
   onBack: () => void;
+  onClose?: () => void;
 }
 
-export function StepHeader({ label, fraction, onBack }: StepHeaderProps) {
+export function StepHeader({ label, fraction, onBack, onClose }: StepHeaderProps) {
   const { t } = useI18n();
   return (
-    <Row gap="sm" style={{ paddingLeft: spacing.xs, paddingRight: spacing.screen }}>
+    <Row
+      gap="sm"
+      style={{ paddingLeft: spacing.xs, paddingRight: onClose ? spacing.xs : spacing.screen }}
+    >
       <IconButton accessibilityLabel={t('common.back')} icon={ChevronLeft} onPress={onBack} />
       <Column fill>
         <ProgressBar fraction={fraction} accessibilityLabel={label} />
@@ -25,6 +30,7 @@ export function StepHeader({ label, fraction, onBack }: StepHeaderProps) {
       <Text aria-hidden variant="label" color="textSecondary">
         {label}
       </Text>
+      {onClose && <IconButton accessibilityLabel={t('common.close')} icon={X} onPress={onClose} />}
     </Row>
   );
 }

@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/platform/useServices';
 
@@ -56,16 +55,15 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Draws the current toast. Native modals cover the root view, so the focused screen mounts this. */
-export function ToastOutlet() {
+/** Draws the current toast. Native modals cover the root view, so every screen mounts this. */
+export function ToastOutlet({ bottom }: { bottom: number }) {
   const toast = use(ToastContext);
   const colors = useColors();
-  const insets = useSafeAreaInsets();
   if (!toast) return null;
   return (
     <Animated.View
       entering={FadeIn}
-      style={[styles.toast, { top: insets.top + spacing.sm, backgroundColor: colors.text }]}
+      style={[styles.toast, { bottom, backgroundColor: colors.text }]}
     >
       <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="surface" size={20} />
       <Text variant="secondary" weight="semibold" color="surface">

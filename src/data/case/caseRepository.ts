@@ -1,8 +1,9 @@
-import type { PaperType, StateCode } from '@/content/types';
+import { type PaperType, STATE_CODES } from '@/content/types';
 import type { Database } from '@/platform/storageServices';
 import { answers, cases, completedSteps } from '@/storage/schema';
 
-export type CaseState = StateCode | 'OTHER';
+export const CASE_STATES = [...STATE_CODES, 'OTHER'] as const;
+export type CaseState = (typeof CASE_STATES)[number];
 
 /** The case at any step of the start flow. */
 export type CaseRow = typeof cases.$inferSelect;

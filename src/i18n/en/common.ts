@@ -14,6 +14,7 @@ export const common = {
   clearField: 'Clear: {{label}}',
   dateAtTime: '{{date}} at {{time}}',
   saveFailed: "Couldn't save, try again",
+  partialSave: 'Saved, but one thing needs you',
   deleteFailed: "Couldn't delete, try again",
   notEnoughSpace: 'Not enough space on this phone',
   openSettings: 'Open phone settings',
@@ -40,6 +41,7 @@ export const common = {
     notANumber: 'Use only numbers, like 1,250.00.',
     tooLarge: 'That amount is too large. The most is $9,999,999.99.',
   },
+  languages: { en: 'English', es: 'Español' },
   categories: { rent: 'Rent', repairs: 'Repairs', notices: 'Notices' },
   states: {
     MI: 'Michigan',

@@ -1,1 +1,77 @@
-export const dates = {};
+export const dates = {
+  banner: 'The app does not calculate deadlines. Confirm every date with the court clerk.',
+  add: 'Add date',
+  past: 'Past',
+  upcoming: 'Coming up',
+  noUpcoming: 'No upcoming dates saved',
+  showEarlier_one: 'Show {{count}} earlier date',
+  showEarlier_other: 'Show {{count}} earlier dates',
+  empty: {
+    title: 'No dates saved yet',
+    message:
+      'You may still have a deadline, even if your papers show no date. Ask the clerk or legal aid today.',
+  },
+  confirmed: 'Confirmed with clerk',
+  unconfirmed: 'Confirm with clerk',
+  sources: {
+    papers: 'From papers',
+    clerk: 'Told by clerk',
+    other: 'Other',
+  },
+  hearingLabel: 'Hearing',
+  reminderSet_one: 'Reminder {{count}} day before',
+  reminderSet_other: 'Reminder {{count}} days before',
+  reminderNotSet: 'Reminder is not set yet',
+  reminderObstacles: {
+    past: 'That reminder time has already passed, so no reminder will be set.',
+    denied: 'Reminders are off in phone settings',
+  },
+  permissionNeeded: 'This phone needs your OK before it can remind you.',
+  turnOnReminders: 'Turn on reminders',
+  notification: {
+    channel: 'Date reminders',
+    title: 'Reminder',
+    body: '{{label}} on {{date}} — confirm with the court clerk.',
+  },
+  calendarNote: 'Confirm this date with the court clerk.',
+  saved: 'Date saved',
+  problems: {
+    reminderFailed:
+      'Your phone could not update your reminders. The app will try again the next time you open it.',
+    calendarMissing: 'This phone has no calendar to add the date to.',
+    calendarAddFailed:
+      'The date was not added to your calendar. Check that this app may use your calendar.',
+    calendarOutdated:
+      'Your calendar still shows the old date. Change or delete it in your calendar app.',
+  },
+  form: {
+    addTitle: 'Add a date',
+    editTitle: 'Edit date',
+    label: 'What is it?',
+    labelExample: 'Like “Hearing”',
+    labelRequired: 'Type what this date is for.',
+    date: 'Date',
+    dateRequired: 'Choose the date.',
+    pastDate: 'This date has already passed. Check the month and year.',
+    time: 'Time',
+    source: 'Where did it come from?',
+    reminder: 'Remind me before',
+    reminderHint: 'Around 9:00 AM. It may show on your lock screen.',
+    noReminder: 'None',
+    leadDays_one: '{{count}} day',
+    leadDays_other: '{{count}} days',
+    confirmedHint: 'Turn on after the clerk checks it.',
+    calendar: 'Add to my calendar',
+    calendarHint: 'Your calendar may sync online.',
+    calendarDenied: 'Calendar access is off in phone settings. You can still save this date.',
+    calendarFailed: "Couldn't open your calendar. You can still save this date.",
+    save: 'Save date',
+  },
+  delete: {
+    action: 'Delete this date',
+    title: 'Delete this date?',
+    message:
+      'Its reminder and calendar event will be removed too. This changes nothing at the court.',
+    done: 'Date deleted',
+  },
+};

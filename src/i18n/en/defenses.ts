@@ -1,1 +1,42 @@
-export const defenses = {};
+export const defenses = {
+  notAdvice: 'This is not legal advice.',
+  progress: '{{answerCount}} of {{questionCount}} questions answered',
+  intro: {
+    title: 'You may have a defense',
+    message: 'A defense is a legal reason that may stop an eviction or lower what you owe.',
+    length: '{{questionCount}} short questions',
+    unsure: '“Not sure” is a fine answer',
+    private: 'Your answers stay private',
+    start: 'Start the questions',
+    resume: 'Keep going',
+  },
+  questionNumber: '{{number}} of {{questionCount}}',
+  yourAnswer: 'Your answer',
+  answers: {
+    yes: 'Yes',
+    no: 'No',
+    unsure: 'Not sure',
+  },
+  answersSaved: 'Answers are saved. You can stop any time.',
+  next: 'Next',
+  seeResults: 'See my results',
+  resultsTitle: 'Your results',
+  answerAndAttend: 'Whatever you see here, answer the case and go to every hearing.',
+  noneFound: 'No likely defenses found from your answers. Legal aid may still find one.',
+  strengths: {
+    may_apply: 'May apply',
+    worth_asking: 'Worth asking about',
+  },
+  limits: 'Know the limits',
+  limitsOf: 'Know the limits: {{title}}',
+  whatEvidenceHelps: 'What evidence helps',
+  savedEvidence_one: '{{category}} · {{count}} saved',
+  savedEvidence_other: '{{category}} · {{count}} saved',
+  evidenceFor: 'Evidence for: {{title}}',
+  uncovered: {
+    title: 'What the questions did not cover',
+    message: 'Tell legal aid if one of these sounds like you. There may be others.',
+  },
+  changeAnswers: 'Change my answers',
+  talkToLegalAid: 'Talk to legal aid',
+};

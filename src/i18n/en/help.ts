@@ -1,1 +1,43 @@
-export const help = {};
+export const help = {
+  title: 'Get help',
+  subtitle: 'Free and low-cost help in {{state}}',
+  sectionsLabel: 'Kind of help',
+  sections: {
+    all: 'All',
+    legal_aid: 'Legal aid',
+    hotline: 'Hotline',
+    court: 'Court',
+  },
+  call: 'Call {{name}}, {{number}}',
+  phoneWithExtension: '{{phone}} ext. {{extension}}',
+  website: 'Website',
+  websiteOf: 'Website of {{name}}',
+  map: 'Map',
+  mapOf: 'Map to {{name}}',
+  noHours: 'Call or check the website for hours.',
+  callFailed: "Couldn't start the call. Dial the number on the button.",
+  websiteFailed: "Couldn't open a web browser on this phone.",
+  mapFailed: "Couldn't open a map. The address is on the card.",
+  county: {
+    title: 'Your county',
+    name: '{{county}} County',
+    placeholder: 'Choose your county (optional)',
+    search: 'Type your county',
+    clear: 'Do not use a county',
+    noMatch:
+      'No county in your state has that name. Check the spelling. Your court papers may name your county.',
+  },
+  summary: {
+    title: 'Summary for legal aid',
+    subtitle: 'Your case on one or two pages',
+  },
+  lockout: {
+    title: 'Locked out',
+    link: 'Locked out, or utilities cut?',
+    danger: 'In danger right now? Call 911.',
+    emergency: 'emergency services',
+    state: 'State',
+    exceptions: 'What the law does allow',
+    whoToCall: 'Who to call',
+  },
+};

@@ -1,1 +1,28 @@
-export const home = {};
+export const home = {
+  title: 'Your case',
+  nextDate: 'Next date: {{label}}',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  inDays: 'In {{dayCount}} days',
+  noDateWarning: 'You may still have a deadline.',
+  actNow: 'Act now',
+  seeWhatToDo: 'See what to do',
+  evidence: 'Your evidence',
+  evidenceCount_one: '{{category}}: {{count}} item saved',
+  evidenceCount_other: '{{category}}: {{count}} items saved',
+  notCovered: 'Not covered for your state',
+  contactCourt: 'Contact your local court',
+  legalAidIn: 'Free legal aid in {{state}}',
+  defenses: {
+    unchecked: 'Check your defenses',
+    notStarted: 'Not checked yet. {{questionCount}} short questions.',
+    checked: 'Defenses checked',
+    noneFound: 'Legal aid may still find one',
+    found_one: '{{count}} to ask legal aid about',
+    found_other: '{{count}} to ask legal aid about',
+  },
+  backup: {
+    title: 'Keep a backup',
+    subtitle: 'So a lost phone does not lose your case.',
+  },
+};

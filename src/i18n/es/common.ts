@@ -16,6 +16,7 @@ export const common: typeof english = {
   clearField: 'Quitar: {{label}}',
   dateAtTime: '{{date}}, {{time}}',
   saveFailed: 'No se pudo guardar. Intente de nuevo.',
+  partialSave: 'Se guardó, pero falta algo',
   deleteFailed: 'No se pudo borrar. Intente de nuevo.',
   notEnoughSpace: 'No hay suficiente espacio en este teléfono',
   openSettings: 'Abrir ajustes del teléfono',
@@ -42,6 +43,7 @@ export const common: typeof english = {
     notANumber: 'Use solo números, como 1,250.00.',
     tooLarge: 'Esa cantidad es demasiado grande. El máximo es $9,999,999.99.',
   },
+  languages: { en: 'English', es: 'Español' },
   categories: { rent: 'Renta', repairs: 'Arreglos', notices: 'Avisos' },
   states: {
     MI: 'Michigan',

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type ViewInstance, type ViewStyle } from 'react-native';
 
 import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
@@ -30,8 +30,8 @@ export function Field({ label, isOptional, hint, error, focusRef, children }: Fi
   const { t } = useI18n();
   const { accessibility } = useServices();
   const scrollToView = use(ScrollToViewContext);
-  const fieldRef = useRef<View>(null);
-  const errorRef = useRef<View>(null);
+  const fieldRef = useRef<ViewInstance>(null);
+  const errorRef = useRef<ViewInstance>(null);
 
   useImperativeHandle(focusRef, () => ({
     focus() {

@@ -5,7 +5,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { joinSentences } from '../joinSentences';
 import { fontFamilies, typography } from '../tokens';
@@ -27,7 +27,7 @@ interface TextFieldProps extends FieldLabelProps, InputProps {
   value: string;
   onChangeText: (text: string) => void;
   error?: string;
-  inputRef?: Ref<TextInput>;
+  inputRef?: Ref<TextInputInstance>;
 }
 
 /** It has no `maxLength`, which would cut pasted text without a message. */

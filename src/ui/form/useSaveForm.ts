@@ -13,7 +13,7 @@ interface SaveFormOptions<Values extends FieldValues, Result> {
   defaultValues: Values;
   save: (values: Values) => Promise<Result>;
   /** Leaves the screen. */
-  onSaved: (result: Result) => void;
+  onSaved: (result: Result) => Promise<void> | void;
   /** Names the cause of a failed save. Undefined selects the generic message. */
   getFailureMessage?: (error: unknown) => string | undefined;
   /** Set when closing loses work even though no field changed. */
@@ -48,7 +48,7 @@ export function useSaveForm<Values extends FieldValues, Result>(
   async function saveValues(values: Values) {
     const result = await options.save(values);
     allowLeaving();
-    options.onSaved(result);
+    await options.onSaved(result);
   }
 
   function allowRetry() {

@@ -1,0 +1,1 @@
+export { CountyScreen as default } from '@/features/help/CountyScreen';

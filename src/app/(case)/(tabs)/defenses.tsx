@@ -1,0 +1,1 @@
+export { DefensesScreen as default } from '@/features/defenses/DefensesScreen';

@@ -1,0 +1,1 @@
+export { CourtDayScreen as default } from '@/features/guidance/CourtDayScreen';

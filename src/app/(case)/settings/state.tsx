@@ -1,0 +1,1 @@
+export { ChangeStateScreen as default } from '@/features/case/ChangeStateScreen';

@@ -1,0 +1,1 @@
+export { PaperGuideSheet as default } from '@/features/case/PaperGuideSheet';

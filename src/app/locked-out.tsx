@@ -1,0 +1,1 @@
+export { LockedOutScreen as default } from '@/features/help/LockedOutScreen';

@@ -1,0 +1,1 @@
+export { StartDetailsScreen as default } from '@/features/case/StartDetailsScreen';

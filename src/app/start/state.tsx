@@ -1,0 +1,1 @@
+export { StartStateScreen as default } from '@/features/case/StartStateScreen';

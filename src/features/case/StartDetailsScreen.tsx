@@ -1,0 +1,31 @@
+import { useUpdateSettings } from '@/data/settings/settingsHooks';
+import { useI18n } from '@/i18n/useI18n';
+import { SaveButton } from '@/ui/form/SaveButton';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+
+import { DetailFields } from './DetailFields';
+import { PaperFields } from './PaperFields';
+import { StartStepHeader } from './StartStepHeader';
+import { useCaseForm } from './useCaseForm';
+
+export function StartDetailsScreen() {
+  const { t } = useI18n();
+  const updateSettings = useUpdateSettings();
+  // The root layout replaces the start flow with Home once `onboardingDone` is set.
+  const { form, saveState } = useCaseForm(() => updateSettings({ onboardingDone: true }));
+  return (
+    <Screen
+      header={<StartStepHeader step={3} previousHref="/start/state" />}
+      footer={<SaveButton label={t('caseDetails.saveCase')} saveState={saveState} />}
+    >
+      <Column gap="xs">
+        <Heading variant="largeTitle">{t('caseDetails.paperTitle')}</Heading>
+        <Text color="textSecondary">{t('caseDetails.paperSubtitle')}</Text>
+      </Column>
+      <PaperFields control={form.control} />
+      <DetailFields control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+
+import { formatKeyDateTime } from '@/data/key-dates/formatKeyDateTime';
+import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
+import { isReminderUpcoming } from '@/data/key-dates/reminders';
+import type { I18n } from '@/i18n/getI18n';
+import { useI18n } from '@/i18n/useI18n';
+import { useServices } from '@/platform/useServices';
+import { Badge } from '@/ui/Badge';
+import { useCardStyle } from '@/ui/Card';
+import { joinSentences } from '@/ui/joinSentences';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { radius, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+import { useColors } from '@/ui/useColors';
+import { useIsLargeText } from '@/ui/useIsLargeText';
+
+function DateTile({ date, isPast }: { date: string; isPast: boolean }) {
+  const { format } = useI18n();
+  const colors = useColors();
+  const color = isPast ? 'textSecondary' : 'onBrand';
+  return (
+    <View style={[styles.tile, { backgroundColor: isPast ? colors.surfaceMuted : colors.brand }]}>
+      <Text variant="label" color={color}>
+        {format.month(date)}
+      </Text>
+      <Text variant="title" color={color}>
+        {Number(date.slice(-2))}
+      </Text>
+    </View>
+  );
+}
+
+function describeReminder(
+  { notificationId, date, reminderLeadDays }: KeyDate,
+  { t }: I18n,
+  nowMs: number,
+): string | null {
+  if (!isReminderUpcoming(date, reminderLeadDays, nowMs)) return null;
+  return notificationId === null
+    ? t('dates.reminderNotSet')
+    : t('dates.reminderSet', { count: reminderLeadDays });
+}
+
+export function DateRow({ keyDate, today }: { keyDate: KeyDate; today: string }) {
+  const i18n = useI18n();
+  const { t, format } = i18n;
+  const router = useRouter();
+  const { clock } = useServices();
+  const isLargeText = useIsLargeText();
+  const { id, label, date, time, confirmedWithClerk } = keyDate;
+
+  const isPast = date < today;
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const day = isThisYear && !isLargeText ? format.weekday(date) : format.weekdayDate(date);
+  const source = t(`dates.sources.${keyDate.source}`);
+  const reminder = describeReminder(keyDate, i18n, clock.getTimeMs());
+  const status = t(confirmedWithClerk ? 'dates.confirmed' : 'dates.unconfirmed');
+
+  return (
+    <Touchable
+      accessibilityLabel={joinSentences([
+        label,
+        formatKeyDateTime(keyDate, i18n),
+        isPast && t('dates.past'),
+        status,
+        source,
+        reminder,
+      ])}
+      onPress={() => router.push(`/dates/${id}`)}
+      style={[useCardStyle(), styles.row]}
+    >
+      {!isLargeText && <DateTile date={date} isPast={isPast} />}
+      <Column fill style={styles.details}>
+        <Text variant="headline" color={isPast ? 'textSecondary' : 'text'}>
+          {label}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {`${time === null ? day : `${day}, ${format.time(time)}`} · ${source}`}
+        </Text>
+        {reminder !== null && (
+          <Text variant="secondary" color="textSecondary">
+            {reminder}
+          </Text>
+        )}
+        <View style={styles.badge}>
+          <Badge
+            label={status}
+            icon={confirmedWithClerk ? CircleCheck : CircleAlert}
+            tone={confirmedWithClerk ? 'success' : 'warning'}
+          />
+        </View>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: 14,
+    marginBottom: spacing.sm,
+  },
+  tile: { minWidth: 56, alignItems: 'center', padding: 6, borderRadius: radius.control },
+  details: { gap: 2 },
+  badge: { marginTop: spacing.xs },
+});

@@ -1,0 +1,30 @@
+import Phone from 'lucide-react-native/icons/phone';
+
+import { useI18n } from '@/i18n/useI18n';
+import { useServices } from '@/platform/useServices';
+import { Button } from '@/ui/Button';
+import { useAction } from '@/ui/useAction';
+
+interface CallButtonProps {
+  name: string;
+  phone: string;
+  extension?: string;
+}
+
+export function CallButton({ name, phone, extension }: CallButtonProps) {
+  const { t } = useI18n();
+  const { linking } = useServices();
+  const number =
+    extension === undefined ? phone : t('help.phoneWithExtension', { phone, extension });
+  const openDialer = useAction(() => linking.openDialer(phone, extension), t('help.callFailed'));
+  return (
+    <Button
+      label={number}
+      accessibilityLabel={t('help.call', { name, number })}
+      icon={Phone}
+      isCompact
+      onPress={openDialer}
+      style={{ flexGrow: 2 }}
+    />
+  );
+}

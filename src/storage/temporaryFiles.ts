@@ -8,8 +8,8 @@ export const SHARE_GRACE_PERIOD_MS = 5 * 60 * 1000;
 /** At four UTF-8 bytes each, the name stays below the 255-byte limit of both platforms. */
 const MAX_NAME_CODE_POINTS = 60;
 const DEFAULT_BASE_NAME = 'document';
-/** Includes the variation selector, a combining mark that follows many emoji. */
-const UNSAFE_CHARACTERS = /(?:[^\p{L}\p{N}\p{M}.,'()$&_-]|\uFE0F)+/gu;
+/** A combining mark must follow a letter, which leaves out the variation selector of an emoji. */
+const SAFE_WORDS = /(?:\p{L}\p{M}*|[\p{N}.,'()$&_-])+/gu;
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
 
 function getTemporaryDirectory(fileSystem: FileSystem): string {
@@ -18,7 +18,7 @@ function getTemporaryDirectory(fileSystem: FileSystem): string {
 
 /** Returns a name that every common file system accepts. `extension` has no leading dot. */
 export function createFileName(title: string, extension: string): string {
-  const safeTitle = title.normalize('NFC').replace(UNSAFE_CHARACTERS, ' ').trim();
+  const safeTitle = (title.normalize('NFC').match(SAFE_WORDS) ?? []).join(' ');
   const baseName = Array.from(safeTitle)
     .slice(0, MAX_NAME_CODE_POINTS)
     .join('')
@@ -48,6 +48,18 @@ export function deleteTemporaryFile(
   fileSystem.delete(uri.slice(0, uri.lastIndexOf('/') + 1));
 }
 
+/** Deletes each file that `owner` lists, also after a failure. Resolves to false if any is left. */
+export async function deleteListedFiles(
+  fileSystem: FileSystem,
+  owner: { listTemporaryFiles(): string[] },
+): Promise<boolean> {
+  let uris: string[] = [];
+  const isListed = await runCleanup(() => {
+    uris = owner.listTemporaryFiles();
+  });
+  return isListed && runCleanups(uris.map((uri) => () => fileSystem.delete(uri)));
+}
+
 /** Shares a file from `createTemporaryFile`, then deletes it, also when sharing fails. */
 export async function shareTemporaryFile(
   services: Pick<PlatformServices, 'fileSystem' | 'sharing'>,
@@ -55,9 +67,9 @@ export async function shareTemporaryFile(
   mimeType: string,
 ): Promise<void> {
   const { fileSystem, sharing } = services;
-  function deleteSharedCopies() {
-    deleteTemporaryFile(services, uri);
-    for (const stagedUri of sharing.listTemporaryFiles()) fileSystem.delete(stagedUri);
+  async function deleteSharedCopies() {
+    await runCleanup(() => deleteTemporaryFile(services, uri));
+    await deleteListedFiles(fileSystem, sharing);
   }
 
   try {
@@ -67,24 +79,20 @@ export async function shareTemporaryFile(
     throw error;
   }
   if (sharing.needsGracePeriod) {
-    setTimeout(() => void runCleanup(deleteSharedCopies), SHARE_GRACE_PERIOD_MS);
+    setTimeout(() => void deleteSharedCopies(), SHARE_GRACE_PERIOD_MS);
   } else {
-    await runCleanup(deleteSharedCopies);
+    await deleteSharedCopies();
   }
 }
 
 /** Deletes the plaintext of the app and of every device module. Resolves to false if any is left. */
-export function deleteAllTemporaryFiles({
-  fileSystem,
-  mediaPicker,
-  imageProcessor,
-  sharing,
-}: PlatformServices): Promise<boolean> {
-  return runCleanups([
-    () => fileSystem.delete(getTemporaryDirectory(fileSystem)),
-    ...[mediaPicker, imageProcessor, sharing].map((service) => async () => {
-      const deletions = service.listTemporaryFiles().map((uri) => () => fileSystem.delete(uri));
-      if (!(await runCleanups(deletions))) throw new Error('A temporary file was not deleted');
-    }),
-  ]);
+export async function deleteAllTemporaryFiles(services: PlatformServices): Promise<boolean> {
+  const { fileSystem, mediaPicker, imageProcessor, sharing } = services;
+  const appFiles = { listTemporaryFiles: () => [getTemporaryDirectory(fileSystem)] };
+  const results = await Promise.all(
+    [appFiles, mediaPicker, imageProcessor, sharing].map((owner) =>
+      deleteListedFiles(fileSystem, owner),
+    ),
+  );
+  return results.every(Boolean);
 }

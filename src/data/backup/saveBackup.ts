@@ -34,8 +34,8 @@ export async function saveBackupToDirectory(
   if (directoryUri === null) return null;
 
   const fileName = createFileName(createTitle(services), FILE_EXTENSION);
-  const uri = fileSystem.createPickedDirectoryFile(directoryUri, fileName, MIME_TYPE);
-  const backup = await writeBackup(services, storage, uri, options);
+  const createFile = () => fileSystem.createPickedDirectoryFile(directoryUri, fileName, MIME_TYPE);
+  const backup = await writeBackup(services, storage, createFile, options);
   markBackupSaved(storage.db, backup.changeCount, backup.createdAt);
   return { ...backup, fileName };
 }
@@ -48,8 +48,8 @@ export async function shareBackup(
 ): Promise<ExportedBackup> {
   assertFreeSpace(services.fileSystem, estimateBackupBytes(storage.db));
   const title = createTitle(services);
-  const uri = createTemporaryFile(services, title, FILE_EXTENSION);
-  const backup = await writeBackup(services, storage, uri, options);
-  await shareTemporaryFile(services, uri, MIME_TYPE);
+  const createFile = () => createTemporaryFile(services, title, FILE_EXTENSION);
+  const backup = await writeBackup(services, storage, createFile, options);
+  await shareTemporaryFile(services, backup.uri, MIME_TYPE);
   return { ...backup, fileName: createFileName(title, FILE_EXTENSION) };
 }

@@ -19,6 +19,7 @@ import { ensureBackupState, estimateBackupBytes } from './backupRepository';
 import { createManifest, FILE_COLUMNS, type Manifest } from './manifest';
 
 export interface WrittenBackup {
+  uri: string;
   createdAt: number;
   changeCount: number;
   /** The items whose file could not be read. The backup holds their rows without it. */
@@ -99,11 +100,11 @@ async function* reportProgress(
   onProgress?.(1);
 }
 
-/** Streams the case to `destinationUri`, which is deleted after a failure or cancel. */
+/** Streams the case to the file from `createFile`, which is deleted after a failure or cancel. */
 export async function writeBackup(
   { fileSystem, cipher, clock }: Pick<PlatformServices, 'fileSystem' | 'cipher' | 'clock'>,
   { db, files }: CaseStorage,
-  destinationUri: string,
+  createFile: () => string,
   { signal, onProgress }: TaskOptions = {},
 ): Promise<WrittenBackup> {
   const { recoveryCode, changeCount } = await ensureBackupState(db, cipher);
@@ -114,10 +115,8 @@ export async function writeBackup(
     unreadableItems.push({ id, title }),
   );
   const parts = encryptArchive(cipher, recoveryCode, archive);
-  await writeFile(
-    fileSystem,
-    destinationUri,
-    reportProgress(parts, estimateBackupBytes(db), onProgress),
-  );
-  return { createdAt: manifest.createdAt, changeCount, unreadableItems };
+  const expectedBytes = estimateBackupBytes(db);
+  const uri = createFile();
+  await writeFile(fileSystem, uri, reportProgress(parts, expectedBytes, onProgress));
+  return { uri, createdAt: manifest.createdAt, changeCount, unreadableItems };
 }

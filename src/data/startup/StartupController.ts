@@ -5,7 +5,7 @@ import { runCleanup } from '@/storage/runCleanup';
 
 import { deleteAllAndLaunch, launchApp, type LaunchResult } from './launch';
 import { deleteOrphanedFiles } from './orphanedFiles';
-import type { Startup } from './storageContext';
+import type { Startup, StartupStatus } from './storageContext';
 
 /** Listing the files takes longer on a large case, so it waits until the first screen is up. */
 const ORPHAN_CLEANUP_DELAY_MS = 500;
@@ -38,10 +38,12 @@ export class StartupController {
     private readonly onStateChange: (state: StartupState) => void,
   ) {}
 
-  restart = (): Promise<void> =>
+  restart = (): Promise<StartupStatus> =>
     this.enqueue(async () => {
       this.closeStorage();
-      this.setState(await launchApp(this.services));
+      const result = await launchApp(this.services);
+      this.setState(result);
+      return result.status;
     });
 
   deleteAllData = (): Promise<void> =>
@@ -54,7 +56,7 @@ export class StartupController {
     return this.enqueue(() => this.closeStorage());
   }
 
-  private enqueue(operation: () => void | Promise<void>): Promise<void> {
+  private enqueue<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
     const result = this.queue.then(() => {
       clearTimeout(this.orphanCleanupTimer);
       return operation();

@@ -3,6 +3,7 @@ import { type CaseStorage, openCaseStorage } from '@/storage/openCaseStorage';
 import { StorageError } from '@/storage/StorageError';
 import { deleteAllTemporaryFiles } from '@/storage/temporaryFiles';
 
+import { recoverInterruptedCapture } from '../evidence/capture';
 import { initializeSettings } from '../settings/settingsRepository';
 import { deleteAllData, isDeletionPending } from './deleteAllData';
 import type { Startup } from './storageContext';
@@ -37,6 +38,7 @@ export async function launchApp(services: PlatformServices): Promise<LaunchResul
   if (isDeletionPending(services.fileSystem)) return deleteAllAndLaunch(services, null);
 
   const result = await openAndInitialize(services);
+  if (result.storage) await recoverInterruptedCapture(services, result.storage);
   // Ends before any screen mounts, so it cannot delete a file that a screen is using.
   await deleteAllTemporaryFiles(services);
   return result;

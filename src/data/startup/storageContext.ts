@@ -13,8 +13,8 @@ export interface Startup {
   storage: CaseStorage | null;
   /** What "Delete all" left. Empty unless `status` is `deletion_incomplete`. */
   remainingData: RemainingData[];
-  /** Reopens the storage and remounts the app. A failure shows in `status`. */
-  restart: () => Promise<void>;
+  /** Reopens the storage, remounts the app and resolves to the new `status`. */
+  restart: () => Promise<StartupStatus>;
   /** Deletes everything, then restarts. A failure shows in `status`. */
   deleteAllData: () => Promise<void>;
 }

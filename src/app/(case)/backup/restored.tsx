@@ -1,0 +1,1 @@
+export { RestoredScreen as default } from '@/features/backup/RestoredScreen';

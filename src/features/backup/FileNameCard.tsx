@@ -1,0 +1,28 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+
+import { useI18n } from '@/i18n/useI18n';
+import { Card } from '@/ui/Card';
+import { IconTile } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
+
+export function FileNameCard({ fileName }: { fileName: string }) {
+  const { t } = useI18n();
+  const isLargeText = useIsLargeText();
+  return (
+    <Card accessible>
+      <Row gap="md">
+        {!isLargeText && <IconTile icon={FileLock} />}
+        <Column fill>
+          <Text variant="label" color="textSecondary">
+            {t('backup.result.fileName')}
+          </Text>
+          <Text variant="secondary" weight="semibold">
+            {fileName}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -167,10 +167,10 @@ export class FakeFileSystem implements FileSystem {
     this.appendChunk(this.createFile(uri), bytes);
   }
 
-  /** Lists every file under `directoryUri`, recursively. The default is the whole device. */
-  listFiles(directoryUri = ''): FakeFile[] {
+  /** Lists every file whose URI starts with `uriPrefix`. The default is the whole device. */
+  listFiles(uriPrefix = ''): FakeFile[] {
     return [...this.chunksByUri.keys()]
-      .filter((uri) => uri.startsWith(directoryUri))
+      .filter((uri) => uri.startsWith(uriPrefix))
       .map((uri) => ({ uri, bytes: this.readFile(uri) }));
   }
 

@@ -66,12 +66,10 @@ export class FakeMediaPicker implements MediaPicker {
 
   listTemporaryFiles(): string[] {
     const { fileSystem } = this;
-    return [
-      ...fileSystem
-        .listDirectory(fileSystem.pickerDirectory)
-        .filter(({ name }) => this.platform === 'ios' || name.startsWith(ANDROID_FILE_PREFIX)),
-      ...fileSystem.listDirectory(this.getDocumentPickerDirectory()),
-    ].map(({ uri }) => uri);
+    const namePrefix = this.platform === 'android' ? ANDROID_FILE_PREFIX : '';
+    return [fileSystem.pickerDirectory + namePrefix, this.getDocumentPickerDirectory()]
+      .flatMap((uriPrefix) => fileSystem.listFiles(uriPrefix))
+      .map(({ uri }) => uri);
   }
 
   /**

@@ -20,7 +20,7 @@ export interface MediaPicker {
    * `listTemporaryFiles` lists the copy that iOS makes.
    */
   chooseBackupFile(): Promise<PickResult>;
-  /** Lists the URIs of the files and directories that the pickers left on disk. */
+  /** Lists the URIs of the files that the pickers left on disk. */
   listTemporaryFiles(): string[];
 }
 

@@ -13,8 +13,8 @@ import type { Cipher } from '../storageServices';
 
 export const nativeCipher: Cipher = {
   async importKey(keyBytes) {
-    // `import` is typed to return the native base class.
-    const key = (await AESEncryptionKey.import(keyBytes)) as AESEncryptionKey;
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- expo-crypto types `import` as returning the base class.
+    const key: AESEncryptionKey = await AESEncryptionKey.import(keyBytes);
     return {
       async encrypt(plaintext, additionalData) {
         const sealedData = await aesEncryptAsync(plaintext, key, { additionalData });

@@ -89,6 +89,7 @@ test('does not copy a backup into the cache', async () => {
 test('lists the copies of both pickers and no other file', () => {
   const namesByDirectory = {
     'file:///app/tmp/': ['photo.jpg', 'Inbox/'],
+    'file:///app/tmp/Inbox/': ['lease.pdf'],
     'file:///app/cache/': ['rn_image_picker_lib_temp_1.jpg', 'plaintext/'],
     'file:///app/cache/DocumentPicker/': ['1.pdf'],
   };
@@ -99,7 +100,7 @@ test('lists the copies of both pickers and no other file', () => {
 
   expect(nativeMediaPicker.listTemporaryFiles()).toEqual([
     ...Platform.select({
-      ios: ['file:///app/tmp/photo.jpg', 'file:///app/tmp/Inbox/'],
+      ios: ['file:///app/tmp/photo.jpg', 'file:///app/tmp/Inbox/lease.pdf'],
       android: ['file:///app/cache/rn_image_picker_lib_temp_1.jpg'],
     }),
     'file:///app/cache/DocumentPicker/1.pdf',

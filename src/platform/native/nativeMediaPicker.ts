@@ -46,6 +46,12 @@ async function chooseDocuments(options: DocumentPickerOptions): Promise<PickResu
   };
 }
 
+function listFilesRecursively(directoryUri: string): string[] {
+  return nativeFileSystem
+    .listDirectory(directoryUri)
+    .flatMap(({ uri, isDirectory }) => (isDirectory ? listFilesRecursively(uri) : uri));
+}
+
 function listImagePickerFiles(): string[] {
   const { cacheDirectory, documentDirectory } = nativeFileSystem;
   if (Platform.OS === 'android') {
@@ -54,12 +60,12 @@ function listImagePickerFiles(): string[] {
       .filter(({ name }) => name.startsWith(ANDROID_FILE_PREFIX))
       .map(({ uri }) => uri);
   }
-  // tmp/ also holds the copy that iOS makes of each picked document.
+  // A subdirectory of tmp/ holds the copy that iOS makes of each picked document.
   const temporaryDirectory = documentDirectory.replace(/Documents\/$/, 'tmp/');
   if (temporaryDirectory === documentDirectory) {
     throw new Error(`documentDirectory ${documentDirectory} does not end with Documents/`);
   }
-  return nativeFileSystem.listDirectory(temporaryDirectory).map(({ uri }) => uri);
+  return listFilesRecursively(temporaryDirectory);
 }
 
 /** No size or quality option is set, because either one re-encodes the original. */

@@ -30,8 +30,8 @@ function RootStack({ entryRoute }: { entryRoute: EntryRoute }) {
     ['(case)', entryRoute === '(case)'],
     ['recovery', entryRoute === 'recovery'],
     ['welcome', isStarting],
-    ['start/state', isStarting && entryRoute !== 'welcome'],
-    ['start/details', entryRoute === 'start/details'],
+    ['start/state', isStarting],
+    ['start/details', isStarting],
   ];
   return (
     <Stack

@@ -10,25 +10,46 @@ export function createFormatters(locale: string) {
         .replace(/[\u00a0\u202f]/g, ' ');
   }
 
+  /** For a value that stands alone. Spanish has lowercase weekdays and months. */
+  function createCapitalizedFormatter(options: Intl.DateTimeFormatOptions) {
+    const formatValue = createDateTimeFormatter(options);
+    return (isoValue: string) =>
+      formatValue(isoValue).replace(/^./, (letter) => letter.toUpperCase());
+  }
+
+  const formatDate = createDateTimeFormatter(DateTime.DATE_MED);
+  const formatTime = createDateTimeFormatter(DateTime.TIME_SIMPLE);
   let currencyFormat: Intl.NumberFormat | undefined;
 
   return {
     /** Jan 21, 2027 */
-    date: createDateTimeFormatter(DateTime.DATE_MED),
+    date: formatDate,
     /** Thu, Jan 21, 2027 */
-    weekdayDate: createDateTimeFormatter(DateTime.DATE_MED_WITH_WEEKDAY),
+    weekdayDate: createCapitalizedFormatter(DateTime.DATE_MED_WITH_WEEKDAY),
     /** Thursday, January 21, 2027 */
     fullDate: createDateTimeFormatter(DateTime.DATE_HUGE),
     /** Thursday, Jan 21 */
-    weekdayMonthDay: createDateTimeFormatter({ weekday: 'long', month: 'short', day: 'numeric' }),
+    weekdayMonthDay: createCapitalizedFormatter({
+      weekday: 'long',
+      month: 'short',
+      day: 'numeric',
+    }),
     /** Thursday */
-    weekday: createDateTimeFormatter({ weekday: 'long' }),
+    weekday: createCapitalizedFormatter({ weekday: 'long' }),
     /** Jan */
-    month: createDateTimeFormatter({ month: 'short' }),
+    month: createCapitalizedFormatter({ month: 'short' }),
     /** January 2027 */
-    monthYear: createDateTimeFormatter({ month: 'long', year: 'numeric' }),
+    monthYear: createCapitalizedFormatter({ month: 'long', year: 'numeric' }),
     /** 9:00 AM */
-    time: createDateTimeFormatter(DateTime.TIME_SIMPLE),
+    time: formatTime,
+    /** The parts of an instant, in the phone's time zone. */
+    timestamp: (timeMs: number) => {
+      const dateTime = DateTime.fromMillis(timeMs);
+      return {
+        date: formatDate(dateTime.toFormat('yyyy-MM-dd')),
+        time: formatTime(dateTime.toFormat('HH:mm')),
+      };
+    },
     /** $1,250.00 */
     amount: (cents: number) => {
       currencyFormat ??= new Intl.NumberFormat(locale, { style: 'currency', currency: 'USD' });

@@ -1,3 +1,6 @@
+import { Redirect } from 'expo-router';
+
+import { useCaseRow } from '@/data/case/caseHooks';
 import { useUpdateSettings } from '@/data/settings/settingsHooks';
 import { useI18n } from '@/i18n/useI18n';
 import { SaveButton } from '@/ui/form/SaveButton';
@@ -10,7 +13,7 @@ import { PaperFields } from './PaperFields';
 import { StartStepHeader } from './StartStepHeader';
 import { useCaseForm } from './useCaseForm';
 
-export function StartDetailsScreen() {
+function StartDetailsForm() {
   const { t } = useI18n();
   const updateSettings = useUpdateSettings();
   // The root layout replaces the start flow with Home once `onboardingDone` is set.
@@ -28,4 +31,8 @@ export function StartDetailsScreen() {
       <DetailFields control={form.control} />
     </Screen>
   );
+}
+
+export function StartDetailsScreen() {
+  return useCaseRow()?.state ? <StartDetailsForm /> : <Redirect href="/start/state" />;
 }

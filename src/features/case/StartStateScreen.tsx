@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { Redirect, useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useCaseRow, useChangeState } from '@/data/case/caseHooks';
@@ -16,7 +16,8 @@ export function StartStateScreen() {
   const { t } = useI18n();
   const router = useRouter();
   const changeState = useChangeState();
-  const [state, setState] = useState(useCaseRow()?.state ?? undefined);
+  const caseRow = useCaseRow();
+  const [state, setState] = useState(caseRow?.state ?? undefined);
 
   const continueToDetails = useAction(async () => {
     if (state === undefined) return;
@@ -24,6 +25,7 @@ export function StartStateScreen() {
     router.navigate('/start/details');
   });
 
+  if (!caseRow) return <Redirect href="/welcome" />;
   return (
     <Screen
       header={<StartStepHeader step={2} previousHref="/welcome" />}

@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings';
 
+import { useBackupStatus } from '@/data/backup/useBackupStatus';
 import { useCase } from '@/data/case/caseHooks';
 import { useCompletedStepIds, useGuidance } from '@/data/guidance/guidanceHooks';
 import { isGuidanceUrgent } from '@/data/guidance/selectGuidance';
@@ -26,6 +28,7 @@ export function HomeScreen() {
   const { state, paperType } = useCase();
   const guidance = useGuidance();
   const completedStepIds = useCompletedStepIds();
+  const { shouldOfferBackup } = useBackupStatus();
   const nextDate = useNextKeyDate();
 
   const isUrgent =
@@ -70,6 +73,15 @@ export function HomeScreen() {
             title={t('guidance.courtDay.title')}
             subtitle={t('guidance.courtDay.subtitle')}
             onPress={() => router.push('/guidance/court-day')}
+          />
+        )}
+        {shouldOfferBackup && (
+          <ListRow
+            icon={HardDriveDownload}
+            tone="neutral"
+            title={t('home.backup.title')}
+            subtitle={t('home.backup.subtitle')}
+            onPress={() => router.push('/backup')}
           />
         )}
       </CardList>

@@ -18,6 +18,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { useAction } from '@/ui/useAction';
 
 import { AppLockSetting } from './AppLockSetting';
+import { BackupSetting } from './BackupSetting';
 
 export function SettingsScreen() {
   const { t, language } = useI18n();
@@ -55,6 +56,7 @@ export function SettingsScreen() {
       <Section title={t('settings.privacy')}>
         <AppLockSetting />
       </Section>
+      <BackupSetting />
       <Section title={t('settings.aboutSection')}>
         <CardList>
           <ListRow

@@ -31,7 +31,7 @@ export const guidance = {
   },
   courtDay: {
     title: 'Court day',
-    subtitle: 'What to bring and what to ask for',
+    subtitle: 'What to bring and ask for',
     printEvidence: 'Print my evidence',
   },
   glossary: {

@@ -6,6 +6,9 @@ export const settings = {
   aboutSection: 'About',
   disclaimer: 'Disclaimer',
   disclaimerSubtitle: 'What this app does and does not do',
+  saveBackup: 'Save a backup',
+  uninstallWarning:
+    'Removing this app erases your case. Your phone’s own backups do not include it.',
   restore: 'Restore a backup',
   appLock: {
     title: 'App lock',

@@ -8,6 +8,9 @@ export const settings: typeof english = {
   aboutSection: 'Información',
   disclaimer: 'Aviso legal',
   disclaimerSubtitle: 'Lo que esta app hace y no hace',
+  saveBackup: 'Guardar un respaldo',
+  uninstallWarning:
+    'Si quita esta app, se borra su caso. Los respaldos del propio teléfono no lo incluyen.',
   restore: 'Restaurar un respaldo',
   appLock: {
     title: 'Bloqueo de la app',

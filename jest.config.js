@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   '@expo.*',
   'standard-navigation',
   '@shopify/flash-list',
-  'lucide-react-native',
   '@noble/.*',
   'fast-check',
   'pure-rand',
@@ -22,7 +21,12 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The preset does not transform the .mjs files that the package exports to React Native.
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };

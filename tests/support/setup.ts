@@ -1,5 +1,7 @@
 import { format } from 'node:util';
 
+import '@shopify/flash-list/jestSetup';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -1,1 +1,95 @@
-export const packet = {};
+export const packet = {
+  title: 'Exhibit packet',
+  noDate: 'No date',
+  empty: {
+    title: 'Add evidence first',
+    message:
+      'An exhibit is a paper or photo that you show the judge. Save your evidence, and the app will number it and get it ready to print.',
+    action: 'Go to Evidence',
+  },
+  picker: {
+    heading: 'Pick your exhibits',
+    intro: 'An exhibit is a paper or photo that you show the judge.',
+    warning: 'Your landlord will see this packet. Your answers and case notes are never in it.',
+    optionsHeading: 'Left out unless you turn it on',
+    includeRentRecord: 'Rent record',
+    includeNotes: 'Notes saved as evidence',
+    includeDescriptions: 'Your descriptions',
+    count: '{{selectedCount, number}} of {{itemCount, number}} picked',
+    selectAll: 'Pick all',
+    selectNone: 'Clear all',
+    nothingPicked: 'Pick at least one item',
+  },
+  order: {
+    heading: 'Put them in order',
+    intro: 'Use the order in which you will tell your story. Tap an item to give it a new number.',
+    reset: 'Sort by date',
+    exhibit: 'Exhibit {{number}}',
+    alwaysLast: 'Always last',
+    moveUp: 'Move exhibit {{number}} up: {{title}}',
+    moveDown: 'Move exhibit {{number}} down: {{title}}',
+    moved: '{{title}} is now exhibit {{number}}.',
+    create: 'Make the packet',
+  },
+  move: {
+    title: 'Move exhibit',
+    number: 'New exhibit number',
+    range: 'Type a number from 1 to {{max}}.',
+    save: 'Move',
+    saved: 'Exhibit moved',
+  },
+  summary: {
+    title: 'Summary for legal aid',
+    heading: 'Your case on two pages',
+    message: 'Bring it when you meet a lawyer or legal aid. It saves you both time.',
+    caseDetails: 'Case details, notes and dates',
+    answers: 'Your answers and possible defenses',
+    evidence: 'Rent totals and a list of your evidence',
+    warning: 'This is private. Do not give it to your landlord or the court.',
+    create: 'Make the summary',
+  },
+  progress: {
+    packet: 'Making your packet…',
+    summary: 'Making your summary…',
+    note: 'This happens on your phone. Nothing is sent. Keep the app open.',
+  },
+  failure: {
+    title: "Couldn't make the PDF",
+    message: 'Your case and evidence are safe. Try again.',
+    spaceMessage: 'Free up some space, then try again. Your case and evidence are safe.',
+  },
+  review: {
+    heading: 'Check this first',
+    intro: 'The rest is ready.',
+    nothingIncluded: 'None of the items you picked could go in the packet.',
+    charactersTitle: 'Some characters cannot be printed',
+    characters:
+      'Each of these will print as [?]: {{characters}}\nYou can change that text first, or go on as it is.',
+    reasons: {
+      password:
+        'This PDF has a password. Print it separately. The packet has a page that holds its number.',
+      unsupported:
+        'This PDF could not be copied exactly. Print it separately. The packet has a page that holds its number.',
+      damaged: 'This file is damaged, so it was left out. Try to get a new copy and add it.',
+      unreadable: "Can't open this file, so it was left out. Add it again if you still have it.",
+      characters: 'This item has characters that will print as [?].',
+    },
+    continue: 'See the preview',
+  },
+  preview: {
+    label: 'Preview of the PDF',
+    pageCount_one: '{{count, number}} page, in English',
+    pageCount_other: '{{count, number}} pages, in English',
+    advice: {
+      packet: 'Check each page. Print 3 copies: for the judge, your landlord and you.',
+      summary: 'Private. Share it only with a lawyer or legal aid.',
+    },
+    volume: 'Volume {{number}} of {{volumeCount}}',
+    volumeAdvice: 'Your packet is large, so it is in parts. Print each one.',
+    previousVolume: 'Previous volume',
+    nextVolume: 'Next volume',
+    viewFailed: "Couldn't show the preview. Save the PDF and check it before you hand it out.",
+    share: 'Print, save or send',
+    shareFailed: "Couldn't share, try again",
+  },
+};

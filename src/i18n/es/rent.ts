@@ -1,3 +1,67 @@
 import type { rent as english } from '../en/rent';
 
-export const rent: typeof english = {};
+export const rent: typeof english = {
+  title: 'Registro de renta',
+  add: 'Agregar',
+  kinds: { due: 'Renta que venció', paid: 'Renta pagada', refused: 'Ofrecida y rechazada' },
+  methods: {
+    cash: 'Efectivo',
+    check: 'Cheque',
+    money_order: 'Giro postal',
+    online: 'En línea o app',
+    agency: 'Ayuda de renta',
+    other: 'Otra',
+  },
+  hasReceipt: 'Con comprobante',
+  empty: {
+    title: 'Lleve la cuenta de su renta',
+    message: 'Una lista clara le ayuda a explicar su lado. Empiece con el primer mes en duda.',
+    due: 'La renta que venció cada mes',
+    paid: 'Cada pago que hizo',
+    refused: 'La renta que ofreció y le rechazaron',
+    action: 'Agregar la primera entrada',
+  },
+  totals: {
+    title: 'Su propio registro',
+    claimed: 'El dueño reclama',
+    notEntered: 'Sin anotar',
+    note: 'Estos totales suman lo que usted anotó. No deciden cuánto debe.',
+  },
+  suggestion: {
+    label: '¿Igual que antes?',
+    due: '¿Venció una renta de {{amount}} el {{date}}?',
+    paid: '¿Pagó {{amount}} el {{date}}?',
+    confirm: 'Sí, agregar',
+    change: 'Cambiar',
+    skip: 'No, saltar',
+  },
+  form: {
+    addTitle: 'Agregar al registro',
+    editTitle: 'Editar entrada',
+    kind: '¿Qué pasó?',
+    kinds: {
+      due: 'Venció la renta',
+      paid: 'Pagué la renta',
+      refused: 'Ofrecí la renta, pero la rechazaron',
+    },
+    date: 'Fecha',
+    dateRequired: 'Elija una fecha.',
+    dateInFuture: 'Esa fecha aún no llega. Elija hoy o un día anterior.',
+    amount: 'Cantidad en dólares',
+    amountRequired: 'Escriba la cantidad.',
+    method: 'Forma de pago',
+    save: 'Guardar entrada',
+    saved: 'Entrada guardada',
+    delete: 'Borrar entrada',
+    deleteTitle: '¿Borrar esta entrada?',
+    deleteMessage: 'Se quitará de su registro de renta. Sus pruebas se quedan.',
+    deleted: 'Entrada borrada',
+  },
+  receipt: {
+    label: 'Recibo u otra prueba',
+    choose: 'Elegir de sus pruebas',
+    noEvidence: 'Agregue una foto de su recibo en Pruebas. Luego podrá elegirla aquí.',
+    search: 'Buscar por título',
+    noMatch: 'Ningún título coincide. Pruebe con menos letras.',
+  },
+};

@@ -1,0 +1,1 @@
+export { MoveExhibitScreen as default } from '@/features/packet/MoveExhibitScreen';

@@ -1,0 +1,1 @@
+export { RentEntryScreen as default } from '@/features/rent/RentEntryScreen';

@@ -1,0 +1,1 @@
+export { PacketPickerScreen as default } from '@/features/packet/PacketPickerScreen';

@@ -1,0 +1,1 @@
+export { PacketOrderScreen as default } from '@/features/packet/PacketOrderScreen';

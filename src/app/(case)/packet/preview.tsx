@@ -1,0 +1,1 @@
+export { PacketPreviewScreen as default } from '@/features/packet/PacketPreviewScreen';

@@ -1,0 +1,170 @@
+import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
+import { getFileType } from '@/data/evidence/fileTypes';
+import type { JpegImage } from '@/platform/mediaServices';
+import type { TaskOptions } from '@/storage/cancellation';
+import { UnreadableFileError } from '@/storage/EncryptedFileStore';
+import { assertFreeSpace } from '@/storage/freeSpace';
+import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';
+
+import type { DocumentContext, ItemProblem } from '../documentTypes';
+import type { Checkpoint } from '../pdf/Checkpoint';
+import { createImageGraphic } from '../pdf/createImageGraphic';
+import type { PageFlow } from '../pdf/PageFlow';
+import { importPdf } from '../pdfImport/importPdf';
+import { PdfImportError } from '../pdfImport/PdfImportError';
+import { addFittedGraphic, addPhoto, PRINT_JPEG_OPTIONS } from './addGraphic';
+import { english, formatCount, formatEventDate, textStyles } from './documentStyle';
+import { createExhibit, type Exhibit } from './Exhibit';
+
+const PARAGRAPH_GAP = 10;
+
+const SLIP_SHEET_REASONS = {
+  password: 'This PDF is protected by a password, so it is not copied here.',
+  unsupported: 'This PDF could not be copied here exactly as it appears.',
+};
+
+export interface ExhibitTask extends DocumentContext, TaskOptions {
+  checkpoint: Checkpoint;
+}
+
+/** A slip sheet has both an `exhibit` and a `problem`. */
+export interface ExhibitResult {
+  exhibit?: Exhibit;
+  problem?: ItemProblem['reason'];
+}
+
+function getEncryptedPath({ id, encryptedPath }: EvidenceItem): string {
+  if (encryptedPath === null) throw new UnreadableFileError(`Item ${id} has no encryptedPath`);
+  return encryptedPath;
+}
+
+/** Resolves to null when the device cannot decode the file. The plaintext is deleted either way. */
+async function renderImage(task: ExhibitTask, item: EvidenceItem): Promise<JpegImage | null> {
+  const { services, storage } = task;
+  const { fileSystem, imageProcessor } = services;
+  assertFreeSpace(fileSystem, item.sizeBytes ?? 0);
+  const uri = createTemporaryFile(services, item.id, getFileType(item.mimeType).extension);
+  try {
+    await storage.files.exportFile(getEncryptedPath(item), uri, task);
+    const rendering =
+      item.kind === 'video'
+        ? imageProcessor.renderVideoStill(uri, PRINT_JPEG_OPTIONS)
+        : imageProcessor.renderJpeg(uri, PRINT_JPEG_OPTIONS);
+    return await rendering.catch(() => null);
+  } finally {
+    deleteTemporaryFile(services, uri);
+  }
+}
+
+function formatVideoLength(durationSec: number): string {
+  const minutes = Math.floor(durationSec / 60);
+  const seconds = durationSec % 60;
+  const parts = [
+    minutes > 0 && formatCount(minutes, 'minute'),
+    seconds > 0 && formatCount(seconds, 'second'),
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
+function addNotice(flow: PageFlow, headline: string, explanation: string): void {
+  flow.ensureHeight(4 * textStyles.body.lineHeight);
+  flow.addSpace(PARAGRAPH_GAP / 2);
+  flow.addText(headline, textStyles.bodyBold);
+  flow.addText(explanation, textStyles.body);
+  flow.addSpace(PARAGRAPH_GAP);
+}
+
+async function addPhotoItem(
+  task: ExhibitTask,
+  item: EvidenceItem,
+  exhibit: Exhibit,
+): Promise<ExhibitResult> {
+  const image = await renderImage(task, item);
+  if (!image) return { problem: 'damaged' };
+  addPhoto(exhibit.flow, await createImageGraphic(image.bytes));
+  return { exhibit: { ...exhibit, mediaBytes: image.bytes.length } };
+}
+
+async function addVideoItem(
+  task: ExhibitTask,
+  item: EvidenceItem,
+  exhibit: Exhibit,
+): Promise<ExhibitResult> {
+  const still = await renderImage(task, item);
+  const length = item.durationSec ? ` Length: ${formatVideoLength(item.durationSec)}.` : '';
+  const stillNote = still
+    ? 'Below is one still picture from it.'
+    : 'No still picture could be made.';
+  addNotice(
+    exhibit.flow,
+    `This exhibit is a video.${length}`,
+    `The video is on the tenant’s phone. ${stillNote}\nAsk the court clerk how to show a video at the hearing.`,
+  );
+  if (still) addFittedGraphic(exhibit.flow, await createImageGraphic(still.bytes));
+  return { exhibit: { ...exhibit, mediaBytes: still?.bytes.length ?? 0 } };
+}
+
+async function addPdfItem(
+  task: ExhibitTask,
+  item: EvidenceItem,
+  exhibit: Exhibit,
+): Promise<ExhibitResult> {
+  const { flow } = exhibit;
+  try {
+    const bytes = await task.storage.files.readBytes(getEncryptedPath(item), task);
+    const { graphics, sizeBytes } = await importPdf(bytes, task.checkpoint);
+    for (const [index, graphic] of graphics.entries()) {
+      if (index > 0) flow.startPage();
+      addFittedGraphic(flow, graphic);
+      await task.checkpoint();
+    }
+    return { exhibit: { ...exhibit, mediaBytes: sizeBytes } };
+  } catch (error) {
+    if (!(error instanceof PdfImportError)) throw error;
+    if (error.failure === 'damaged') return { problem: 'damaged' };
+    addNotice(
+      flow,
+      'Print this exhibit separately and put it behind this page.',
+      SLIP_SHEET_REASONS[error.failure],
+    );
+    return { exhibit, problem: error.failure };
+  }
+}
+
+function addNoteItem(_task: ExhibitTask, item: EvidenceItem, exhibit: Exhibit): ExhibitResult {
+  exhibit.flow.addRule(0.75, 0);
+  exhibit.flow.addSpace(PARAGRAPH_GAP);
+  exhibit.flow.addText(item.noteText ?? '', textStyles.body);
+  return { exhibit };
+}
+
+const ADD_FUNCTIONS = {
+  photo: addPhotoItem,
+  video: addVideoItem,
+  pdf: addPdfItem,
+  note: addNoteItem,
+};
+
+/** Prints `item.description` unless it is null. */
+export async function createEvidenceExhibit(
+  task: ExhibitTask,
+  item: EvidenceItem,
+  number: number,
+): Promise<ExhibitResult> {
+  const exhibit = createExhibit({
+    number,
+    title: item.title,
+    kindLabel: item.kind === 'note' ? 'Tenant’s note' : english.t(`evidence.kinds.${item.kind}`),
+    dateLabel: formatEventDate(item.eventDate),
+  });
+  if (item.description !== null) {
+    exhibit.flow.addText(`Tenant’s description: ${item.description}`, textStyles.body);
+    exhibit.flow.addSpace(PARAGRAPH_GAP);
+  }
+  try {
+    return await ADD_FUNCTIONS[item.kind](task, item, exhibit);
+  } catch (error) {
+    if (error instanceof UnreadableFileError) return { problem: 'unreadable' };
+    throw error;
+  }
+}

@@ -1,0 +1,102 @@
+import { PDFContext, type PDFObject, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
+
+import type { FileSystem, FileWriter } from '@/platform/storageServices';
+import { encodeUtf8 } from '@/storage/bytes';
+import { createIteratorSource } from '@/storage/byteStreams';
+import { assertFreeSpace } from '@/storage/freeSpace';
+
+import type { Checkpoint } from './Checkpoint';
+
+const WRITE_BYTES = 1024 * 1024;
+/** The comment's non-ASCII bytes mark the file as binary. */
+const FILE_HEADER = encodeUtf8('%PDF-1.7\n%âãÏÓ\n');
+const STREAM_START = encodeUtf8('\nstream\n');
+const STREAM_END = encodeUtf8('\nendstream');
+const OBJECT_END = encodeUtf8('\nendobj\n');
+
+function serializeObject(object: PDFObject): Uint8Array[] {
+  if (object instanceof PDFStream) {
+    object.updateDict();
+    return [...serializeObject(object.dict), STREAM_START, object.getContents(), STREAM_END];
+  }
+  const bytes = new Uint8Array(object.sizeInBytes());
+  object.copyBytesInto(bytes, 0);
+  return [bytes];
+}
+
+/**
+ * Appends the objects of `context` to a file and releases them. `PDFDocument.save` would hold the
+ * whole file in memory and copy every stream in a per-byte loop.
+ */
+export class PdfFileWriter {
+  readonly context = PDFContext.create();
+
+  private sizeBytes = FILE_HEADER.length;
+  private readonly writer: FileWriter;
+  private readonly objectOffsets: number[] = [];
+  private pendingParts = [FILE_HEADER];
+  private isOpen = true;
+
+  constructor(
+    private readonly fileSystem: FileSystem,
+    uri: string,
+    private readonly checkpoint: Checkpoint,
+  ) {
+    this.writer = fileSystem.openWriter(uri);
+  }
+
+  /** Writes the objects that were registered since the last call. */
+  async flush(): Promise<void> {
+    for (const [ref, object] of this.context.enumerateIndirectObjects()) {
+      this.objectOffsets[ref.objectNumber - 1] = this.sizeBytes;
+      this.enqueue([
+        encodeUtf8(`${ref.objectNumber} 0 obj\n`),
+        ...serializeObject(object),
+        OBJECT_END,
+      ]);
+      this.context.delete(ref);
+      await this.checkpoint();
+    }
+    await this.writePendingParts();
+  }
+
+  /** Completes and closes the file. Its trailer has no Info dictionary, so it has no metadata. */
+  async finish(catalogRef: PDFRef): Promise<void> {
+    await this.flush();
+    const entryCount = this.objectOffsets.length + 1;
+    const lines = [
+      `xref\n0 ${entryCount}\n0000000000 65535 f `,
+      ...this.objectOffsets.map((offset) => `${String(offset).padStart(10, '0')} 00000 n `),
+      `trailer\n<< /Size ${entryCount} /Root ${catalogRef.toString()} >>`,
+      `startxref\n${this.sizeBytes}\n%%EOF\n`,
+    ];
+    this.enqueue([encodeUtf8(lines.join('\n'))]);
+    await this.writePendingParts();
+    this.close();
+  }
+
+  /** Does nothing after the first call. */
+  close(): void {
+    if (this.isOpen) this.writer.close();
+    this.isOpen = false;
+  }
+
+  private enqueue(parts: Uint8Array[]): void {
+    for (const part of parts) {
+      this.pendingParts.push(part);
+      this.sizeBytes += part.length;
+    }
+  }
+
+  private async writePendingParts(): Promise<void> {
+    const readBytes = createIteratorSource(this.pendingParts.values());
+    this.pendingParts = [];
+    let bytes = await readBytes(WRITE_BYTES);
+    while (bytes.length > 0) {
+      assertFreeSpace(this.fileSystem, bytes.length);
+      await this.writer.append(bytes);
+      await this.checkpoint();
+      bytes = await readBytes(WRITE_BYTES);
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useCase } from '@/data/case/caseHooks';
+import { getRentTotals } from '@/data/rent/getRentTotals';
+import { RENT_KINDS, type RentEntry } from '@/data/rent/rentRepository';
+import { useI18n } from '@/i18n/useI18n';
+import { Card, Divider } from '@/ui/Card';
+import { Heading, Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+function TotalRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.row}>
+      <Text color="textSecondary">{label}</Text>
+      <Text weight="bold" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function RentTotals({ entries }: { entries: RentEntry[] }) {
+  const { t, format } = useI18n();
+  const { amountClaimedCents } = useCase();
+  const totals = getRentTotals(entries);
+  return (
+    <Card>
+      <Heading>{t('rent.totals.title')}</Heading>
+      {RENT_KINDS.map((kind) => (
+        <TotalRow key={kind} label={t(`rent.kinds.${kind}`)} value={format.amount(totals[kind])} />
+      ))}
+      <Divider />
+      <TotalRow
+        label={t('rent.totals.claimed')}
+        value={
+          amountClaimedCents === null
+            ? t('rent.totals.notEntered')
+            : format.amount(amountClaimedCents)
+        }
+      />
+      <Text variant="secondary" color="textSecondary">
+        {t('rent.totals.note')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  value: { fontVariant: ['tabular-nums'] },
+});

@@ -30,7 +30,8 @@ export async function openFileStore(services: StorageServices): Promise<Encrypte
 async function prepareDatabase(db: Database): Promise<void> {
   // A wrong key or a damaged file fails at this first read, before any write.
   db.all(sql`SELECT count(*) FROM sqlite_master`);
-  // The migrator needs only a synchronous driver, and applies all migrations in one transaction.
+  // Applies all migrations in one transaction.
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- Only Expo's migrator takes bundled SQL, and it runs on any synchronous driver.
   await migrate(db as ExpoSQLiteDatabase, migrations);
   // Enabled after the migrations, where rebuilding a table would otherwise cascade its deletion.
   db.run(sql`PRAGMA foreign_keys = ON`);

@@ -55,6 +55,27 @@ captureScreen('backup-no-space', {
 
 captureScreen('backup-saved', { ...BACKUP, act: saveBackup });
 
+captureScreen('backup-up-to-date', {
+  ...BACKUP,
+  path: '/settings',
+  act: async (page, t) => {
+    await pressButton(page, t('settings.saveBackup'));
+    await saveBackup(page, t);
+    await pressButton(page, t('common.done'));
+    await pressButton(page, t('settings.saveBackup'));
+  },
+});
+
+captureScreen('backup-code-hidden', {
+  ...BACKUP,
+  path: '/settings',
+  act: async (page, t) => {
+    await page.getByRole('switch').click();
+    await pressButton(page, t('settings.saveBackup'));
+    await pressButton(page, t('backup.overview.getCode'));
+  },
+});
+
 captureScreen('backup-unreadable-items', {
   ...BACKUP,
   isMain: true,

@@ -16,12 +16,12 @@ export interface StartupState {
   queryClient: QueryClient;
 }
 
-function createQueryClient(): QueryClient {
+function createQueryClient(isEnabled: () => boolean): QueryClient {
   // The default network mode pauses every query and mutation while the phone is offline.
   const sharedOptions = { networkMode: 'always', retry: false } as const;
   return new QueryClient({
     defaultOptions: {
-      queries: { ...sharedOptions, staleTime: Infinity },
+      queries: { ...sharedOptions, staleTime: Infinity, enabled: isEnabled },
       mutations: sharedOptions,
     },
   });
@@ -30,6 +30,8 @@ function createQueryClient(): QueryClient {
 /** Owns the open storage. Its operations run one at a time, in the order of the calls. */
 export class StartupController {
   private state: StartupState | null = null;
+  /** Screens stay mounted while their storage closes, and a refetch would throw into them. */
+  private isStorageClosing = false;
   private queue: Promise<unknown> = Promise.resolve();
   private orphanCleanupTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -58,6 +60,7 @@ export class StartupController {
 
   private enqueue<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
     const result = this.queue.then(() => {
+      this.isStorageClosing = true;
       clearTimeout(this.orphanCleanupTimer);
       return operation();
     });
@@ -70,10 +73,11 @@ export class StartupController {
   }
 
   private setState(result: LaunchResult): void {
+    this.isStorageClosing = false;
     this.state = {
       launchCount: (this.state?.launchCount ?? 0) + 1,
       startup: { ...result, restart: this.restart, deleteAllData: this.deleteAllData },
-      queryClient: createQueryClient(),
+      queryClient: createQueryClient(() => !this.isStorageClosing),
     };
     this.onStateChange(this.state);
 

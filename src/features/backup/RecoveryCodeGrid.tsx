@@ -27,6 +27,9 @@ export function RecoveryCodeGrid({ code }: { code: string }) {
           })}
           style={[styles.cell, { width: isLargeText ? '100%' : '50%' }]}
         >
+          <Text variant="label" color="accent">
+            {index + 1}
+          </Text>
           <Text variant="title" color="onBrand" style={styles.symbols}>
             {group}
           </Text>
@@ -38,6 +41,12 @@ export function RecoveryCodeGrid({ code }: { code: string }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.lg, borderRadius: radius.card },
-  cell: { alignItems: 'center', paddingVertical: spacing.md },
-  symbols: { letterSpacing: 4 },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.sm,
+  },
+  symbols: { letterSpacing: 3 },
 });

@@ -63,7 +63,9 @@ export function ReviewStep({ backup: { source, manifest }, onChooseFile }: Revie
         unreadableCount: String(result.unreadableItemCount),
         hasRemainingEvents: String(result.hasRemainingCalendarEvents),
       };
-      router.replace({ pathname: '/backup/restored', params });
+      // The screens beneath this one belong to the replaced case.
+      if (router.canDismiss()) router.dismissAll();
+      router.replace({ pathname: '/backup/restored', params }, { withAnchor: true });
     });
   });
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { confirmRecoveryCode, ensureBackupState } from '@/data/backup/backupRepository';
 import { updateSettings } from '@/data/settings/settingsRepository';
@@ -205,6 +206,24 @@ describe('restoring', () => {
       expect(fileSystem.exists(`${fileSystem.documentDirectory}evidence/ceiling`)).toBe(false),
     );
   });
+
+  test.each(['/settings', '/restore'])(
+    'a restore from %s leaves no screen beneath Home',
+    async (initialUrl) => {
+      const services = await createServicesWithCase();
+      await renderApp({ services, initialUrl });
+      if (initialUrl === '/settings') await pressButton(/^Restore a backup/);
+
+      await chooseFile(services);
+      await submitCode();
+      await pressButton('Restore this case');
+      await pressDialogButton('Replace case');
+      await pressButton('Go to my case');
+
+      await screen.findByRole('button', { name: /Hearing/ });
+      expect(router.canGoBack()).toBe(false);
+    },
+  );
 
   test('writes nothing when the replacement is declined', async () => {
     const services = await createServicesWithCase();

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Files from 'lucide-react-native/icons/files';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { useStartup } from '@/data/startup/storageContext';
 import { useI18n } from '@/i18n/useI18n';

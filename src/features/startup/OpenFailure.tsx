@@ -5,7 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { useStartup } from '@/data/startup/storageContext';
 import { useI18n } from '@/i18n/useI18n';

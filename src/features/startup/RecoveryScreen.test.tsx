@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertKeyDate } from '../../../dev/sample/insertKeyDate';
-import { pressButton, pressDialogButton } from '../../../tests/support/interactions';
+import { pressButton, pressDialogButton, typeText } from '../../../tests/support/interactions';
 import { createServicesWithCase, renderApp } from '../../../tests/support/renderApp';
 
 function findHeading(name) {
@@ -9,9 +9,9 @@ function findHeading(name) {
 }
 
 test.each([
-  ['Your phone did not unlock your case', ({ keyStore }) => (keyStore.error = new Error('Locked'))],
+  ['Your case is still locked', ({ keyStore }) => (keyStore.error = new Error('Locked'))],
   ['The key to your case is missing', ({ keyStore }) => keyStore.items.clear()],
-  ['This app cannot protect your case', ({ database }) => (database.isCipherActive = false)],
+  ['Encryption is not working', ({ database }) => (database.isCipherActive = false)],
   ['Your case did not open', ({ database }) => database.file.bytes.fill(1, 0, 100)],
 ])('shows "%s" for its failure', async (title, breakDevice) => {
   const services = await createServicesWithCase();
@@ -80,6 +80,25 @@ test('reports calendar events that a resumed deletion leaves, then leads to Welc
 
   expect(await screen.findByText(/^Dates are still in your calendar/)).toBeOnTheScreen();
   await pressButton('Continue');
+
+  expect(await screen.findByRole('checkbox', { name: 'I understand' })).toBeOnTheScreen();
+});
+
+test('a return to the foreground during "Delete all" still leads to Welcome', async () => {
+  const services = await createServicesWithCase();
+  const deletion = Promise.withResolvers();
+  const deleteAll = jest
+    .spyOn(services.notifications, 'deleteAll')
+    .mockReturnValue(deletion.promise);
+  await renderApp({ services, initialUrl: '/settings/delete' });
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete everything');
+  await waitFor(() => expect(deleteAll).toHaveBeenCalled());
+
+  const listScheduled = jest.spyOn(services.notifications, 'listScheduled');
+  services.appState.emit('active');
+  await waitFor(() => expect(listScheduled).toHaveBeenCalled());
+  deletion.resolve();
 
   expect(await screen.findByRole('checkbox', { name: 'I understand' })).toBeOnTheScreen();
 });

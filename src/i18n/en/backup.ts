@@ -4,8 +4,8 @@ export const backup = {
   freeSpace:
     'Free up at least {{megabytes, number}} MB, then try again. Your case has not changed.',
   overview: {
-    title: 'Keep your case if you lose your phone',
-    message: 'A backup is one locked file that holds your whole case.',
+    title: 'Keep a copy of your case',
+    message: 'A backup is one locked file. It brings your case back if you lose your phone.',
     neverSaved: 'No backup yet',
     lastSaved: 'Last backup: {{date}} at {{time}}',
     upToDate: 'Up to date',
@@ -56,9 +56,9 @@ export const backup = {
     unlockFailed: 'That did not unlock it. Try again.',
   },
   restore: {
-    title: 'Restore a backup',
+    title: 'Restore',
     heading: 'Bring your case to this phone',
-    message: 'You need two things. It works with a backup from an iPhone or an Android phone.',
+    message: 'A backup from an iPhone or an Android phone will work. You need two things.',
     needFile: 'Your backup file. Its name ends in “.casebackup”.',
     needCode: 'The recovery code that you wrote down.',
     chooseFile: 'Choose backup file',

@@ -1,7 +1,7 @@
 export const startup = {
   failures: {
     keystore_unavailable: {
-      title: 'Your phone did not unlock your case',
+      title: 'Your case is still locked',
       message:
         'Nothing was erased. Make sure your phone is unlocked, then try again. If that does not work, restart your phone.',
     },
@@ -11,9 +11,9 @@ export const startup = {
         'This can happen after a phone is reset or replaced. The case cannot open without its key. If you saved a backup, you can get your case back.',
     },
     encryption_unavailable: {
-      title: 'This app cannot protect your case',
+      title: 'Encryption is not working',
       message:
-        'Encryption is not working, so the app will not save or show anything. Nothing was erased. Update the app, then try again.',
+        'The app cannot protect your case, so it will not save or show anything. Nothing was erased. Update the app, then try again.',
     },
     open_failed: {
       title: 'Your case did not open',
@@ -40,7 +40,7 @@ export const startup = {
   },
   deletion: {
     finishedTitle: 'Your case is deleted',
-    finishedMessage: 'The app could not remove everything outside your case. Here is what is left.',
+    finishedMessage: 'The app could not remove a few other things.',
     unfinishedTitle: 'Deleting did not finish',
     unfinishedMessage:
       'Make sure your phone is unlocked, then try again. If that does not work, restart your phone.',

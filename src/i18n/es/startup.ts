@@ -3,7 +3,7 @@ import type { startup as english } from '../en/startup';
 export const startup: typeof english = {
   failures: {
     keystore_unavailable: {
-      title: 'Su teléfono no desbloqueó su caso',
+      title: 'Su caso sigue bloqueado',
       message:
         'No se borró nada. Revise que su teléfono esté desbloqueado e intente de nuevo. Si no funciona, reinicie su teléfono.',
     },
@@ -13,9 +13,9 @@ export const startup: typeof english = {
         'Esto puede pasar después de restablecer o cambiar un teléfono. El caso no abre sin su clave. Si guardó un respaldo, puede recuperar su caso.',
     },
     encryption_unavailable: {
-      title: 'Esta app no puede proteger su caso',
+      title: 'El cifrado no funciona',
       message:
-        'El cifrado no funciona, así que la app no guardará ni mostrará nada. No se borró nada. Actualice la app e intente de nuevo.',
+        'La app no puede proteger su caso, así que no guardará ni mostrará nada. No se borró nada. Actualice la app e intente de nuevo.',
     },
     open_failed: {
       title: 'Su caso no se abrió',
@@ -42,8 +42,7 @@ export const startup: typeof english = {
   },
   deletion: {
     finishedTitle: 'Su caso se borró',
-    finishedMessage:
-      'La app no pudo quitar todo lo que está fuera de su caso. Esto es lo que queda.',
+    finishedMessage: 'La app no pudo quitar algunas otras cosas.',
     unfinishedTitle: 'No se terminó de borrar',
     unfinishedMessage:
       'Revise que su teléfono esté desbloqueado e intente de nuevo. Si no funciona, reinicie su teléfono.',

@@ -21,6 +21,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The preset does not transform the .mjs files that the package exports to React Native.

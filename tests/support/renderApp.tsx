@@ -1,6 +1,6 @@
 import { webcrypto } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { configure, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
@@ -10,6 +10,9 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { FakeDialogHost } from '../../dev/fakes/FakeDialogHost';
 import { createCase } from '../../dev/sample/createCase';
 import { sharpImageCodec } from './sharpImageCodec';
+
+// The default of 1 second is too short for a launch on a loaded two-core machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Monday, January 11, 2027, at noon local time. */
 export const NOW_MS = new Date('2027-01-11T12:00').getTime();

@@ -1,14 +1,21 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { Asset } from 'expo-asset';
 
 import { insertEvidenceItem } from '@/data/evidence/evidenceRepository';
 import { type ImportDetails, importEvidenceFile } from '@/data/evidence/importEvidenceFile';
 import { getI18n } from '@/i18n/getI18n';
 import type { CaseStorage } from '@/storage/openCaseStorage';
 
-import videoAsset from '../../tests/fixtures/samples/video-5s.mp4';
+import videoUrl from '../../tests/fixtures/samples/video-5s.mp4';
+import { canvasImageCodec } from '../fakes/browser/canvasImageCodec';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { drawMold, drawPaper, drawStainedCeiling, drawTextThread } from './samplePictures';
+import { FakeImageProcessor } from '../fakes/FakeImageProcessor';
+import {
+  drawMold,
+  drawPaper,
+  drawRadiator,
+  drawStainedCeiling,
+  drawTextThread,
+} from './samplePictures';
 
 const MESSAGES = [
   ['Hi, I have the January rent.', 'Can I drop it off today?'],
@@ -34,7 +41,7 @@ async function createPdf(lines: string[]): Promise<Uint8Array> {
 }
 
 async function loadVideoFixture(): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(videoAsset).uri);
+  const response = await fetch(videoUrl);
   return new Uint8Array(await response.arrayBuffer());
 }
 
@@ -111,7 +118,13 @@ export async function addSampleEvidence(
   storage: CaseStorage,
 ): Promise<void> {
   const { fileSystem, mediaPicker, cipher, clock } = services;
-  const context = { services, storage, t: getI18n('en').t };
+  // The video fixture is plain gray, so its still is drawn too.
+  const imageProcessor = new FakeImageProcessor(fileSystem, {
+    ...canvasImageCodec,
+    renderVideoStill: async (_videoBytes, options) =>
+      canvasImageCodec.renderJpeg(await drawRadiator(), options),
+  });
+  const context = { services: { ...services, imageProcessor }, storage, t: getI18n('en').t };
   for (const { bytes, ...details } of createSampleFiles()) {
     const uri = mediaPicker.writeImagePickerCopy({ name: null, bytes: await bytes });
     await importEvidenceFile(context, { uri, name: null, durationSec: null }, details);

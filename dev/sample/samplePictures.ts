@@ -5,7 +5,7 @@ async function drawJpeg(
   height: number,
   background: string,
   draw: (context: Context) => void,
-): Promise<Uint8Array> {
+): Promise<Uint8Array<ArrayBuffer>> {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error(`No 2d context for a ${width}x${height} canvas`);
@@ -70,6 +70,24 @@ export function drawMold(): Promise<Uint8Array> {
     }
     context.fillStyle = '#f7f7f4';
     context.fillRect(0, 640, 960, 80);
+  });
+}
+
+export function drawRadiator(): Promise<Uint8Array<ArrayBuffer>> {
+  return drawJpeg(960, 720, '#aeb8bf', (context) => {
+    context.fillStyle = '#6b5340';
+    context.fillRect(0, 640, 960, 80);
+    context.fillStyle = '#5d676f';
+    for (const y of [180, 530]) context.fillRect(60, y, 840, 44);
+    for (let x = 100; x < 840; x += 86) {
+      const gradient = context.createLinearGradient(x, 0, x + 70, 0);
+      gradient.addColorStop(0, '#eef1f3');
+      gradient.addColorStop(1, '#7f8a93');
+      context.fillStyle = gradient;
+      context.beginPath();
+      context.roundRect(x, 110, 70, 540, 35);
+      context.fill();
+    }
   });
 }
 

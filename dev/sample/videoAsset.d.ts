@@ -1,4 +1,5 @@
 declare module '*.mp4' {
-  const asset: number | string;
-  export default asset;
+  /** On the web, Metro resolves an asset without dimensions to its URL. */
+  const url: string;
+  export default url;
 }

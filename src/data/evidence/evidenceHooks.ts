@@ -56,9 +56,12 @@ export function useSaveEvidenceDetails(itemId: string | null) {
   return useDatabaseMutation(['evidence'], (db, details: EvidenceDetails) =>
     db.transaction((transaction) => {
       deleteDraft(transaction, getFormDraftKey(itemId));
-      if (itemId !== null) return updateEvidenceItem(transaction, itemId, details);
-      const id = cipher.createUuid();
-      insertEvidenceItem(transaction, { ...details, id, kind: 'note', addedAt: clock.getTimeMs() });
+      if (itemId === null) {
+        const note = { id: cipher.createUuid(), kind: 'note', addedAt: clock.getTimeMs() } as const;
+        insertEvidenceItem(transaction, { ...details, ...note });
+      } else {
+        updateEvidenceItem(transaction, itemId, details);
+      }
     }),
   );
 }

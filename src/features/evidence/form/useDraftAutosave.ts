@@ -12,7 +12,7 @@ import { useToast } from '@/ui/Toast';
 const AUTOSAVE_INTERVAL_MS = 1000;
 
 /**
- * Stores the form's values soon after a change, and at once when the app leaves the foreground.
+ * Stores the form's values soon after a change, and at once when the app state changes.
  * The returned function cancels the next write, which would bring back a deleted draft.
  */
 export function useDraftAutosave(
@@ -50,6 +50,7 @@ export function useDraftAutosave(
       unsubscribeFromForm();
       unsubscribeFromAppState();
       clearInterval(interval);
+      flushChanges();
     };
   }, [form, appState]);
 

@@ -90,14 +90,18 @@ export function EvidenceScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Column gap="md" style={styles.listHeader}>
-            {isLargeText && header}
-            <UnsavedWorkBanners />
-            {category === 'rent' && !isEmpty && <RentRecordRow />}
-          </Column>
+          <>
+            {isLargeText && <View style={styles.listRow}>{header}</View>}
+            <UnsavedWorkBanners style={styles.listRow} />
+            {category === 'rent' && !isEmpty && (
+              <View style={styles.listRow}>
+                <RentRecordRow />
+              </View>
+            )}
+          </>
         }
         ListEmptyComponent={
-          <Column gap="lg" style={styles.empty}>
+          <Column gap="lg" style={styles.listRow}>
             <EmptyCategory category={category} onAdd={openAddSheet} />
             {category === 'rent' && <RentRecordRow />}
           </Column>
@@ -111,13 +115,12 @@ const styles = StyleSheet.create({
   fixedHeader: {
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: TILE_MARGIN,
   },
   content: {
     ...screenStyles.listContent,
     paddingTop: 0,
     paddingHorizontal: spacing.screen - TILE_MARGIN,
   },
-  listHeader: { paddingHorizontal: TILE_MARGIN, paddingVertical: TILE_MARGIN },
-  empty: { paddingHorizontal: TILE_MARGIN },
+  listRow: { margin: TILE_MARGIN },
 });

@@ -1,10 +1,12 @@
 import { useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDeleteDraft, useDraft } from '@/data/evidence/draftHooks';
 import { type CaptureNotice, getFormDraftKey } from '@/data/evidence/draftsRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Banner, ErrorBanner } from '@/ui/Banner';
+import { Column } from '@/ui/layout';
 import { useAction } from '@/ui/useAction';
 
 import { kindIcons } from '../kindIcons';
@@ -40,14 +42,15 @@ function CaptureNoticeBanner({ itemId }: Pick<CaptureNotice, 'itemId'>) {
 }
 
 /** Reports the photo or note that an interruption left unfinished. */
-export function UnsavedWorkBanners() {
+export function UnsavedWorkBanners({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useI18n();
   const router = useRouter();
   const captureNotice = useDraft('captureNotice');
   const pendingCapture = useDraft('pendingCapture');
   const noteDraft = useDraft(getFormDraftKey(null));
+  if (!captureNotice && !pendingCapture && !noteDraft) return null;
   return (
-    <>
+    <Column gap="md" style={style}>
       {captureNotice && <CaptureNoticeBanner itemId={captureNotice.itemId} />}
       {pendingCapture && (
         <Banner
@@ -69,6 +72,6 @@ export function UnsavedWorkBanners() {
           }}
         />
       )}
-    </>
+    </Column>
   );
 }

@@ -33,7 +33,7 @@ function ToolbarButton({ label, icon, onPress, color = 'primary' }: ToolbarButto
   return (
     <Touchable accessibilityLabel={label} onPress={onPress} style={styles.button}>
       <Icon icon={icon} color={color} size={24} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="tabLabel" color={color}>
         {label}
       </Text>
     </Touchable>

@@ -1,0 +1,137 @@
+import path from 'node:path';
+
+import { captureScreen } from './captureScreen';
+
+const REPAIRS_PATH = '/evidence?category=repairs';
+const ADD_PATH = '/evidence/add?category=repairs';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function chooseSamples(page, sourceTitle, names) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, sourceTitle);
+  await (
+    await fileChooser
+  ).setFiles(names.map((name) => path.join(__dirname, '../fixtures/samples', name)));
+}
+
+/** Returns an `act` that adds one sample and opens it in the viewer. */
+function viewSample(name) {
+  return async (page, t) => {
+    await pressButton(page, t('evidence.addTo.repairs'));
+    await chooseSamples(page, t('evidence.sources.library.title'), [name]);
+    await page.getByLabel(t('evidence.form.title'), { exact: true }).fill('Sample file');
+    await pressButton(page, t('evidence.form.save'));
+    await pressButton(page, 'Sample file');
+  };
+}
+
+function openItem(title) {
+  return (page) => pressButton(page, title);
+}
+
+captureScreen('evidence-repairs', { path: REPAIRS_PATH, case: 'sample', isMain: true });
+captureScreen('evidence-rent', { path: '/evidence', case: 'sample' });
+captureScreen('evidence-empty', { path: '/evidence', case: 'empty', isMain: true });
+
+captureScreen('evidence-add', { path: ADD_PATH, case: 'empty', isMain: true });
+captureScreen('evidence-add-permission-refused', {
+  path: ADD_PATH,
+  case: 'empty',
+  prepare: ({ mediaPicker }) => mediaPicker.enqueue('permission_denied'),
+  act: (page, t) => pressButton(page, t('evidence.sources.camera.title')),
+});
+captureScreen('evidence-add-progress', {
+  path: ADD_PATH,
+  case: 'empty',
+  prepare: ({ imageProcessor }) => {
+    imageProcessor.renderJpeg = () => new Promise(() => {});
+  },
+  act: async (page, t) => {
+    await chooseSamples(page, t('evidence.sources.library.title'), [
+      'photo-exif-rotated.jpg',
+      'video-5s.mp4',
+    ]);
+    await page.getByRole('progressbar').waitFor();
+  },
+});
+captureScreen('evidence-add-results', {
+  path: ADD_PATH,
+  case: 'sample',
+  isMain: true,
+  act: async (page, t) => {
+    const names = [
+      'photo-exif-rotated.jpg',
+      'video-300s.mp4',
+      'video-5s.mp4',
+      'statement-truncated.pdf',
+    ];
+    await chooseSamples(page, t('evidence.sources.library.title'), names);
+    await page.getByText(t('evidence.import.tapHint')).waitFor();
+  },
+});
+captureScreen('evidence-capture-unsaved', {
+  path: ADD_PATH,
+  case: 'empty',
+  prepare: ({ fileSystem }) => {
+    fileSystem.getSha256 = () => Promise.reject(new Error('EIO'));
+  },
+  act: (page, t) =>
+    chooseSamples(page, t('evidence.sources.camera.title'), ['photo-exif-rotated.jpg']),
+});
+
+captureScreen('evidence-details', {
+  path: ADD_PATH,
+  case: 'empty',
+  isMain: true,
+  isFullHeight: true,
+  act: async (page, t) => {
+    await chooseSamples(page, t('evidence.sources.library.title'), ['photo-exif-rotated.jpg']);
+    await page.getByText(t('evidence.form.alreadySaved')).waitFor();
+  },
+});
+captureScreen('evidence-note-errors', {
+  path: '/evidence/note?category=repairs',
+  case: 'empty',
+  act: (page, t) => pressButton(page, t('evidence.form.saveNote')),
+});
+
+captureScreen('evidence-photo', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  isMain: true,
+  act: openItem('Leaking ceiling'),
+});
+captureScreen('evidence-video', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  act: openItem('Cold radiator'),
+});
+captureScreen('evidence-pdf', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  act: openItem('City inspection'),
+});
+captureScreen('evidence-note', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  act: openItem('Call to landlord'),
+});
+captureScreen('evidence-tall-screenshot', {
+  path: REPAIRS_PATH,
+  case: 'empty',
+  act: viewSample('messages-tall-screenshot.png'),
+});
+captureScreen('evidence-pdf-password', {
+  path: REPAIRS_PATH,
+  case: 'empty',
+  act: viewSample('statement-user-password.pdf'),
+});
+captureScreen('evidence-missing-key', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  prepare: ({ keyStore }) => keyStore.deleteItem('fileKey'),
+  act: openItem('Leaking ceiling'),
+});

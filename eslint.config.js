@@ -75,7 +75,7 @@ const featureZones = require('node:fs')
   }));
 
 module.exports = defineConfig(
-  globalIgnores(['android', 'ios', '**/dist', '**/.expo', '.ci/node', 'src/storage/migrations']),
+  globalIgnores(['android', 'ios', '**/dist', '**/.expo', 'src/storage/migrations']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

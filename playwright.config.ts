@@ -13,6 +13,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://localhost:${PRODUCTION_PORT}`,
@@ -24,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
+    { name: 'accessibility', testDir: 'tests/screenshots' },
     { name: 'screenshots', testDir: 'tests/screenshots' },
   ],
   webServer: previewUrl

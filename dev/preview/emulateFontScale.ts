@@ -18,8 +18,10 @@ function scaleText(fontScale: number): void {
 
 /** react-native-web always reports a `fontScale` of 1, so this applies the phone's text size itself. */
 export function emulateFontScale(fontScale: number): void {
-  const getDimensions = Dimensions.get.bind(Dimensions);
-  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+  // A resize replaces the dimensions object. This listener runs before any component's.
+  const applyFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  Dimensions.addEventListener('change', applyFontScale);
+  applyFontScale();
   new MutationObserver(() => scaleText(fontScale)).observe(document.body, {
     childList: true,
     subtree: true,

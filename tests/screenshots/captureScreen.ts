@@ -2,8 +2,10 @@ import { test } from '@playwright/test';
 
 import { getI18n } from '../../src/i18n/getI18n';
 import { openPreview } from '../support/openPreview';
+import { auditScreen } from './auditScreen';
 
 const SETTLE_DURATION_MS = 400;
+const SAFE_AREA_INSETS = { top: 32, bottom: 16 };
 const MAX_IMAGE_HEIGHT = 3200;
 
 /** Returns the height that the tallest scroll view needs beyond what it has. */
@@ -17,7 +19,8 @@ function measureOverflowHeight() {
   return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-async function saveScreenshot(page, fileName, isFullHeight) {
+/** Audits the screen or saves its image, according to the Playwright project. */
+async function inspectScreen(page, fileName, isFullHeight) {
   await page.waitForTimeout(SETTLE_DURATION_MS);
   if (isFullHeight) {
     const { width, height } = page.viewportSize();
@@ -25,7 +28,8 @@ async function saveScreenshot(page, fileName, isFullHeight) {
     await page.setViewportSize({ width, height: Math.min(fullHeight, MAX_IMAGE_HEIGHT) });
     await page.waitForTimeout(SETTLE_DURATION_MS);
   }
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
+  if (test.info().project.name === 'accessibility') await auditScreen(page);
+  else await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
 /**
@@ -38,26 +42,28 @@ export function captureScreen(
   { path, act = undefined, isMain = false, isFullHeight = false, ...options },
 ) {
   async function reachState(page, query) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await openPreview(page, path, { ...options, ...query });
     await act?.(page, getI18n(query.language).t);
   }
 
   test(name, async ({ page }) => {
     await reachState(page, { language: 'en' });
-    await saveScreenshot(page, `${name}.light`, isFullHeight);
+    await inspectScreen(page, `${name}.light`, isFullHeight);
     await page.emulateMedia({ colorScheme: 'dark' });
-    await saveScreenshot(page, `${name}.dark`, false);
+    await inspectScreen(page, `${name}.dark`, false);
   });
   if (!isMain) return;
 
   test(`${name} in Spanish`, async ({ page }) => {
     await reachState(page, { language: 'es' });
-    await saveScreenshot(page, `${name}.spanish`, isFullHeight);
+    await inspectScreen(page, `${name}.spanish`, isFullHeight);
   });
 
   test(`${name} at large text`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await reachState(page, { language: 'es', fontScale: 2 });
-    await saveScreenshot(page, `${name}.large`, true);
+    await inspectScreen(page, `${name}.large`, true);
   });
 }

@@ -31,3 +31,22 @@ export async function pickValue(label, value) {
   await typeText(`${label} picker`, value);
   await pressButton('Done');
 }
+
+/** Fills and saves the date form, starting from Dates. `reminder` is a segment's label. */
+export async function addKeyDate({ label, date, time = undefined, reminder = undefined }) {
+  await pressButton('Add date');
+  await typeText('What is it?', label);
+  await pickValue('Date', date);
+  if (time) await pickValue('Time', time);
+  if (reminder) await pressControl('radio', reminder);
+  await pressButton('Save date');
+}
+
+/** Answers from the question on screen onward, with the answers' labels. */
+export async function answerQuestions(answerLabels) {
+  for (const answerLabel of answerLabels) {
+    await pressControl('radio', answerLabel);
+    await screen.findByRole('radio', { name: answerLabel, checked: true });
+    await pressButton(/^(Next|See my results)$/);
+  }
+}

@@ -24,7 +24,7 @@ function DefenseText({ defense: { title, plainText, warning, limits } }: { defen
   const { t } = useI18n();
   return (
     <Column>
-      <Column gap="xs">
+      <Column gap="sm">
         <Heading>{title}</Heading>
         <Text color="textSecondary">{plainText}</Text>
         {warning !== undefined && <Banner tone="danger" icon={TriangleAlert} message={warning} />}

@@ -9,9 +9,10 @@ interface CallButtonProps {
   name: string;
   phone: string;
   extension?: string;
+  isFullWidth?: boolean;
 }
 
-export function CallButton({ name, phone, extension }: CallButtonProps) {
+export function CallButton({ name, phone, extension, isFullWidth }: CallButtonProps) {
   const { t } = useI18n();
   const { linking } = useServices();
   const number =
@@ -24,7 +25,7 @@ export function CallButton({ name, phone, extension }: CallButtonProps) {
       icon={Phone}
       isCompact
       onPress={openDialer}
-      style={{ flexGrow: 2 }}
+      style={isFullWidth ? { width: '100%' } : { flexGrow: 2 }}
     />
   );
 }

@@ -54,7 +54,14 @@ export function HelpEntryCard({ entry }: { entry: HelpEntry }) {
       <Detail icon={Clock} text={hours ?? t('help.noHours')} />
       {address !== undefined && <Detail icon={MapPin} text={address} />}
       <Row wrap gap="sm" style={styles.buttons}>
-        {phone !== undefined && <CallButton name={name} phone={phone} extension={phoneExtension} />}
+        {phone !== undefined && (
+          <CallButton
+            name={name}
+            phone={phone}
+            extension={phoneExtension}
+            isFullWidth={address !== undefined}
+          />
+        )}
         {url !== undefined && (
           <Button
             {...secondaryProps}

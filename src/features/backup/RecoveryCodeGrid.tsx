@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitIntoGroups } from '@/data/backup/recoveryCode';
@@ -15,38 +16,42 @@ export function RecoveryCodeGrid({ code }: { code: string }) {
   return (
     <View style={[styles.grid, { backgroundColor: colors.brand }]}>
       {groups.map((group, index) => (
-        <View
-          key={index}
-          accessible
-          role="group"
-          // The spaces make a screen reader spell the group.
-          aria-label={t('backup.code.group', {
-            number: index + 1,
-            total: groups.length,
-            symbols: Array.from(group).join(' '),
-          })}
-          style={[styles.cell, { width: isLargeText ? '100%' : '50%' }]}
-        >
-          <Text variant="label" color="accent">
-            {index + 1}
-          </Text>
-          <Text variant="title" color="onBrand" style={styles.symbols}>
-            {group}
-          </Text>
-        </View>
+        <Fragment key={index}>
+          {/* The dash makes the grid read by row. A number could be copied as part of the code. */}
+          {index % 2 === 1 && !isLargeText && (
+            <View aria-hidden style={[styles.dash, { backgroundColor: colors.accent }]} />
+          )}
+          <View
+            accessible
+            role="group"
+            // The spaces make a screen reader spell the group.
+            aria-label={t('backup.code.group', {
+              number: index + 1,
+              total: groups.length,
+              symbols: Array.from(group).join(' '),
+            })}
+            style={[styles.cell, { width: isLargeText ? '100%' : '47%' }]}
+          >
+            <Text variant="title" color="onBrand" style={styles.symbols}>
+              {group}
+            </Text>
+          </View>
+        </Fragment>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.lg, borderRadius: radius.card },
-  cell: {
+  grid: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.sm,
+    justifyContent: 'center',
+    padding: spacing.lg,
+    borderRadius: radius.card,
   },
+  cell: { alignItems: 'center', paddingVertical: spacing.md },
+  dash: { width: '4%', height: 2 },
   symbols: { letterSpacing: 3 },
 });

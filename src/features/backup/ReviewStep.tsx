@@ -63,9 +63,7 @@ export function ReviewStep({ backup: { source, manifest }, onChooseFile }: Revie
         unreadableCount: String(result.unreadableItemCount),
         hasRemainingEvents: String(result.hasRemainingCalendarEvents),
       };
-      // The screens beneath this one belong to the replaced case.
-      if (router.canDismiss()) router.dismissAll();
-      router.replace({ pathname: '/backup/restored', params }, { withAnchor: true });
+      router.dismissTo({ pathname: '/backup/restored', params }, { withAnchor: true });
     });
   });
 

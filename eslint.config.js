@@ -85,6 +85,11 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-deprecated': [
+        'error',
+        // The types mark the standard x and y attributes of SVG shapes as deprecated transforms.
+        { allow: [{ from: 'package', package: 'react-native-svg', name: ['x', 'y'] }] },
+      ],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },

@@ -24,7 +24,10 @@ async function startPreview(): Promise<void> {
     [fontFamilies.semibold]: semiboldFont,
     [fontFamilies.bold]: boldFont,
   });
-  if (window.innerWidth > MAX_PHONE_WIDTH) return registerRootComponent(PreviewFrame);
+  if (window.innerWidth > MAX_PHONE_WIDTH) {
+    registerRootComponent(PreviewFrame);
+    return;
+  }
 
   const query = new URLSearchParams(window.location.search);
   if (query.has('fontScale')) emulateFontScale(Number(query.get('fontScale')));

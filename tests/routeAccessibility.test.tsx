@@ -19,8 +19,8 @@ const ROUTE_PATHS = readdirSync('src/app', { recursive: true })
       `/${fileName.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '').replace('+not-found', 'missing')}`,
   );
 
-/** Routes that a finished case does not show, with the steps that reach each. */
-const ROUTES_WITHOUT_CASE = {
+/** Routes that show before there is a case, with the steps that reach each. */
+const START_ROUTES = {
   '/welcome': (services) => renderApp({ services }),
   async '/start/state'(services) {
     await renderApp({ services });
@@ -29,10 +29,16 @@ const ROUTES_WITHOUT_CASE = {
     await screen.findByRole('radio', { name: 'New York' });
   },
   async '/start/details'(services) {
-    await ROUTES_WITHOUT_CASE['/start/state'](services);
+    await START_ROUTES['/start/state'](services);
     await pressControl('radio', 'New York');
     await pressButton('Continue');
     await screen.findByLabelText('Notes');
+  },
+  async '/paper-guide'(services) {
+    await START_ROUTES['/start/details'](services);
+    await pressControl('radio', /^Summons/);
+    await pressButton('Where is the case number?');
+    await screen.findByRole('button', { name: 'Got it' });
   },
   '/recovery'(services) {
     services.database.isCipherActive = false;
@@ -53,7 +59,7 @@ async function renderWithCase(services, path) {
     for (const question of getStateContent('MI', 'en').questions)
       saveAnswer(storage.db, question.id, 'unsure', 0);
   });
-  const initialUrl = `${path.replace('[id]', id)}?id=${id}&paperType=summons&field=caseNumber`;
+  const initialUrl = path === '/packet/move' ? `${path}?id=${id}` : path.replace('[id]', id);
   await renderApp({ services, initialUrl });
 }
 
@@ -71,7 +77,7 @@ function listControls() {
 }
 
 test.each(ROUTE_PATHS)('every control on %s has a role and a distinct name', async (path) => {
-  const renderRoute = ROUTES_WITHOUT_CASE[path] ?? renderWithCase;
+  const renderRoute = START_ROUTES[path] ?? renderWithCase;
   await renderRoute(await createTestServices(), path);
 
   const controls = listControls();

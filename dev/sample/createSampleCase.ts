@@ -74,6 +74,6 @@ export async function createSampleCase(
     addSampleDates(storage.db, getDate);
     addSampleAnswers(storage.db, nowMs);
     await addSampleEvidence(services, storage);
-    await addSampleRent(services, storage);
+    addSampleRent(services, storage);
   });
 }

@@ -1,12 +1,8 @@
-import { useRouter } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useI18n } from '@/i18n/useI18n';
-
-import { IconButton } from './Button';
+import { CloseButton } from './CloseButton';
 import { Row } from './layout';
 import { Heading } from './Text';
 import { spacing } from './tokens';
@@ -14,8 +10,6 @@ import { useColors } from './useColors';
 
 /** The content of a route that is presented as a sheet. */
 export function Sheet({ title, children }: { title: string; children: ReactNode }) {
-  const { t } = useI18n();
-  const router = useRouter();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
@@ -25,7 +19,7 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
     >
       <Row justify="space-between" gap="sm" style={styles.header}>
         <Heading variant="title">{title}</Heading>
-        <IconButton accessibilityLabel={t('common.close')} icon={X} onPress={() => router.back()} />
+        <CloseButton />
       </Row>
       {children}
     </ScrollView>

@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 
 import { useI18n } from '@/i18n/useI18n';
 
 import { IconButton } from './Button';
+import { CloseButton } from './CloseButton';
 import { Column, Row } from './layout';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
@@ -13,15 +13,15 @@ interface StepHeaderProps {
   label: string;
   fraction: number;
   onBack: () => void;
-  onClose?: () => void;
+  isClosable?: boolean;
 }
 
-export function StepHeader({ label, fraction, onBack, onClose }: StepHeaderProps) {
+export function StepHeader({ label, fraction, onBack, isClosable }: StepHeaderProps) {
   const { t } = useI18n();
   return (
     <Row
       gap="sm"
-      style={{ paddingLeft: spacing.xs, paddingRight: onClose ? spacing.xs : spacing.screen }}
+      style={{ paddingLeft: spacing.xs, paddingRight: isClosable ? spacing.xs : spacing.screen }}
     >
       <IconButton accessibilityLabel={t('common.back')} icon={ChevronLeft} onPress={onBack} />
       <Column fill>
@@ -30,7 +30,7 @@ export function StepHeader({ label, fraction, onBack, onClose }: StepHeaderProps
       <Text aria-hidden variant="label" color="textSecondary">
         {label}
       </Text>
-      {onClose && <IconButton accessibilityLabel={t('common.close')} icon={X} onPress={onClose} />}
+      {isClosable && <CloseButton />}
     </Row>
   );
 }

@@ -1,21 +1,17 @@
-import { type NativeStackNavigationOptions, useRouter } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
+import type { NativeStackNavigationOptions } from 'expo-router';
 
 import { useI18n } from '@/i18n/useI18n';
 
-import { IconButton } from './Button';
+import { CloseButton } from './CloseButton';
 import { fontFamilies, radius, typography } from './tokens';
 import { useColors } from './useColors';
 import { useIsLargeText } from './useIsLargeText';
 
 const SHEET_HEIGHT_FRACTION = 0.72;
 
-function CancelButton() {
-  const { t } = useI18n();
-  const router = useRouter();
-  return (
-    <IconButton accessibilityLabel={t('common.close')} icon={X} onPress={() => router.back()} />
-  );
+interface ScreenOptionsInput {
+  route: { name: string };
+  navigation: { canGoBack: () => boolean };
 }
 
 /** Returns a stack's `screenOptions`. The `(modals)` and `(sheets)` groups select a presentation. */
@@ -24,7 +20,7 @@ export function useStackOptions() {
   const colors = useColors();
   const isLargeText = useIsLargeText();
 
-  return ({ route }: { route: { name: string } }): NativeStackNavigationOptions => {
+  return ({ route, navigation }: ScreenOptionsInput): NativeStackNavigationOptions => {
     if (route.name.startsWith('(sheets)/')) {
       return {
         presentation: 'formSheet',
@@ -50,7 +46,8 @@ export function useStackOptions() {
       },
       contentStyle: { backgroundColor: colors.background },
     };
-    if (!route.name.startsWith('(modals)/')) return headerOptions;
-    return { ...headerOptions, presentation: 'modal', headerLeft: () => <CancelButton /> };
+    const closableOptions = { ...headerOptions, headerLeft: () => <CloseButton /> };
+    if (route.name.startsWith('(modals)/')) return { ...closableOptions, presentation: 'modal' };
+    return navigation.canGoBack() ? headerOptions : closableOptions;
   };
 }

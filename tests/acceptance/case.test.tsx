@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getStateContent } from '@/content/loadContent';
@@ -110,7 +111,6 @@ test.each(['Legal aid', 'Hotline', 'Court'])(
 );
 
 describe('in airplane mode', () => {
-  const { onlineManager } = require('@tanstack/react-query');
   beforeEach(() => onlineManager.setOnline(false));
   afterEach(() => onlineManager.setOnline(true));
 

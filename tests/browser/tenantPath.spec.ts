@@ -41,7 +41,7 @@ async function finishStartFlow(page) {
 }
 
 async function addEvidence(page, { title, source, fileName }) {
-  await pressButton(page, 'Add rent evidence');
+  await page.getByRole('button', { name: /^Add( rent evidence| evidence)?$/ }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: source }).click();
   await (await fileChooser).setFiles(getSamplePath(fileName));

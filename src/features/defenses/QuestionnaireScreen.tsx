@@ -59,7 +59,7 @@ export function QuestionnaireScreen() {
           })}
           fraction={(index + 1) / questions.length}
           onBack={() => (index === 0 ? router.back() : setIndex(index - 1))}
-          onClose={() => router.back()}
+          isClosable
         />
       }
       footer={

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
-
 import { useI18n } from '@/i18n/useI18n';
 import { CardList } from '@/ui/Card';
-import { rowStyles, RowTitle } from '@/ui/ListRow';
+import { Column } from '@/ui/layout';
+import { Heading, Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
 
 import { StateContentScreen } from './StateContentScreen';
 
@@ -16,9 +16,10 @@ export function GlossaryScreen() {
           {[...glossary]
             .sort((first, second) => collator.compare(first.term, second.term))
             .map(({ id, term, meaning }) => (
-              <View key={id} accessible style={rowStyles.row}>
-                <RowTitle title={term} subtitle={meaning} />
-              </View>
+              <Column key={id} style={{ paddingVertical: spacing.md }}>
+                <Heading>{term}</Heading>
+                <Text color="textSecondary">{meaning}</Text>
+              </Column>
             ))}
         </CardList>
       )}

@@ -1,9 +1,8 @@
 import { BackupError } from '@/data/backup/BackupError';
+import { MEGABYTE } from '@/data/evidence/inspectFile';
 import { useI18n } from '@/i18n/useI18n';
 import { NotEnoughSpaceError } from '@/storage/freeSpace';
 import { ErrorBanner } from '@/ui/Banner';
-
-const MEGABYTE = 1_000_000;
 
 interface FailureBannerProps {
   error: unknown;

@@ -122,5 +122,13 @@ module.exports = defineConfig(
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
+  {
+    files: ['e2e/**'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        ['afterEach', 'beforeEach', 'describe', 'expect', 'test'].map((name) => [name, 'readonly']),
+      ),
+    },
+  },
   prettierConfig,
 );

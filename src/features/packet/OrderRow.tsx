@@ -77,7 +77,7 @@ export function OrderRow({ item, index, isLast, onMove }: OrderRowProps) {
 
 export function RentRecordRow({ number }: { number: number }) {
   const { t } = useI18n();
-  const [title, subtitle] = [t('rent.title'), t('packet.order.alwaysLast')];
+  const [title, subtitle] = [t('packet.picker.includeRentRecord'), t('packet.order.alwaysLast')];
   return (
     <PacketListRow>
       <View

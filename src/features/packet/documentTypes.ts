@@ -21,7 +21,7 @@ export interface PacketRequest extends PacketOptions {
 /** An item that is not in the packet. With `password` and `unsupported` it has a slip sheet. */
 export interface ItemProblem {
   title: string;
-  reason: 'password' | 'unsupported' | 'damaged' | 'unreadable';
+  reason: 'password' | 'unsupported' | 'damaged' | 'undecodable' | 'unreadable';
 }
 
 export interface Volume {

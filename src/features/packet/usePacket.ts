@@ -13,7 +13,7 @@ import {
 
 const DRAFT_QUERY_KEY: ['evidence', string] = ['evidence', 'packetDraft'];
 
-export type GetDraftChanges = (draft: PacketDraft) => Partial<PacketDraft>;
+type GetDraftChanges = (draft: PacketDraft) => Partial<PacketDraft>;
 
 /** The evidence, the tenant's choices and the exhibits that follow from both. */
 export function usePacket() {

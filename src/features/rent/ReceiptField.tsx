@@ -1,5 +1,4 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
@@ -8,16 +7,14 @@ import { useDatabaseQuery } from '@/data/databaseHooks';
 import { useEvidenceItem } from '@/data/evidence/evidenceHooks';
 import { type EvidenceItem, listEvidenceItems } from '@/data/evidence/evidenceRepository';
 import { useI18n } from '@/i18n/useI18n';
-import { IconButton } from '@/ui/Button';
 import { CardList } from '@/ui/Card';
 import { categoryIcons } from '@/ui/categoryIcons';
-import { Field } from '@/ui/form/Field';
-import { PickerButton } from '@/ui/form/PickerButton';
 import { TextField } from '@/ui/form/TextField';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 
+import { ExpandingField } from './ExpandingField';
 import type { RentFormValues } from './rentForm';
 
 const MAX_CHOICE_COUNT = 5;
@@ -80,34 +77,14 @@ export function ReceiptField({ control }: { control: Control<RentFormValues> }) 
   const date = useWatch({ control, name: 'date' });
   const { value, onChange } = useController({ control, name: 'receiptItemId' }).field;
   const receipt = useEvidenceItem(value);
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t('rent.receipt.label');
-
-  function setReceipt(itemId: string | null) {
-    onChange(itemId);
-    setIsOpen(false);
-  }
-
   return (
-    <Field label={label} isOptional>
-      <Row gap="xs">
-        <PickerButton
-          label={label}
-          text={receipt?.title ?? null}
-          placeholder={t('rent.receipt.choose')}
-          icon={Paperclip}
-          isActive={isOpen}
-          onPress={() => setIsOpen(!isOpen)}
-        />
-        {receipt && (
-          <IconButton
-            accessibilityLabel={t('common.clearField', { label })}
-            icon={X}
-            onPress={() => setReceipt(null)}
-          />
-        )}
-      </Row>
-      {isOpen && <ReceiptChoices date={date ?? today} onChoose={setReceipt} />}
-    </Field>
+    <ExpandingField<string>
+      label={t('rent.receipt.label')}
+      text={receipt?.title ?? null}
+      placeholder={t('rent.receipt.choose')}
+      icon={Paperclip}
+      onChange={onChange}
+      renderChoices={(choose) => <ReceiptChoices date={date ?? today} onChoose={choose} />}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useToday } from '@/data/calendarDate';
 import { useDeleteRentEntry, useRentEntry, useSaveRentEntry } from '@/data/rent/rentHooks';
-import { PAYMENT_METHODS, RENT_KINDS } from '@/data/rent/rentRepository';
+import { RENT_KINDS } from '@/data/rent/rentRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { LinkButton } from '@/ui/Button';
 import { FormChoiceField } from '@/ui/form/FormChoiceField';
@@ -20,6 +20,7 @@ import { useToast } from '@/ui/Toast';
 import { useAction } from '@/ui/useAction';
 import { useConfirm } from '@/ui/useConfirm';
 
+import { MethodField } from './MethodField';
 import { ReceiptField } from './ReceiptField';
 import {
   convertToRentDetails,
@@ -91,14 +92,7 @@ function RentEntryForm({
       />
       {kind !== 'due' && (
         <>
-          <FormChoiceField
-            control={control}
-            name="method"
-            variant="segmented"
-            label={t('rent.form.method')}
-            isOptional
-            choices={PAYMENT_METHODS.map((value) => ({ value, label: t(`rent.methods.${value}`) }))}
-          />
+          <MethodField control={control} />
           <ReceiptField control={control} />
         </>
       )}

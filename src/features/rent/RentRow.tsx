@@ -16,6 +16,9 @@ import { useIsLargeText } from '@/ui/useIsLargeText';
 
 import { rentIcons } from './rentIcons';
 
+const OPEN_TOP_STYLE = { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 };
+const OPEN_BOTTOM_STYLE = { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
+
 export interface RentRowProps {
   entry: RentEntry;
   /** The rows of one month form one card. */
@@ -51,8 +54,8 @@ export function RentRow({ entry, isFirstOfMonth, isLastOfMonth }: RentRowProps) 
           cardStyle,
           rowStyles.row,
           styles.row,
-          !isFirstOfMonth && styles.openTop,
-          !isLastOfMonth && styles.openBottom,
+          !isFirstOfMonth && OPEN_TOP_STYLE,
+          !isLastOfMonth && OPEN_BOTTOM_STYLE,
         ]}
       >
         {!isLargeText && <IconTile {...rentIcons[entry.kind]} size={40} />}
@@ -76,6 +79,4 @@ export function RentRow({ entry, isFirstOfMonth, isLastOfMonth }: RentRowProps) 
 const styles = StyleSheet.create({
   month: { marginTop: spacing.lg, marginBottom: spacing.sm },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

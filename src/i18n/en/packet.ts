@@ -17,7 +17,7 @@ export const packet = {
     includeDescriptions: 'Your descriptions',
     count: '{{selectedCount, number}} of {{itemCount, number}} picked',
     selectAll: 'Pick all',
-    selectNone: 'Clear all',
+    selectNone: 'Pick none',
     nothingPicked: 'Pick at least one item',
   },
   order: {
@@ -39,7 +39,7 @@ export const packet = {
     saved: 'Exhibit moved',
   },
   summary: {
-    title: 'Summary for legal aid',
+    title: 'Summary',
     heading: 'Your case on two pages',
     message: 'Bring it when you meet a lawyer or legal aid. It saves you both time.',
     caseDetails: 'Case details, notes and dates',
@@ -71,6 +71,8 @@ export const packet = {
       unsupported:
         'This PDF could not be copied exactly. Print it separately. The packet has a page that holds its number.',
       damaged: 'This file is damaged, so it was left out. Try to get a new copy and add it.',
+      undecodable:
+        'This phone could not show this photo, so it was left out. Try to print it separately.',
       unreadable: "Can't open this file, so it was left out. Add it again if you still have it.",
       characters: 'This item has characters that will print as [?].',
     },

@@ -13,7 +13,8 @@ export const rent = {
   hasReceipt: 'Proof added',
   empty: {
     title: 'Keep track of your rent',
-    message: 'A clear list helps you explain your side. Start with the first month in question.',
+    message:
+      'A clear list helps you explain your side. Start with the first month your landlord says you owe.',
     due: 'Rent that was due each month',
     paid: 'Each payment you made',
     refused: 'Rent you offered that was refused',
@@ -34,7 +35,7 @@ export const rent = {
     skip: 'No, skip',
   },
   form: {
-    addTitle: 'Add to rent record',
+    addTitle: 'New entry',
     editTitle: 'Edit entry',
     kind: 'What happened?',
     kinds: {
@@ -48,6 +49,7 @@ export const rent = {
     amount: 'Amount in dollars',
     amountRequired: 'Type the amount.',
     method: 'Form of payment',
+    chooseMethod: 'Choose one',
     save: 'Save entry',
     saved: 'Entry saved',
     delete: 'Delete entry',

@@ -1,7 +1,7 @@
 import type { packet as english } from '../en/packet';
 
 export const packet: typeof english = {
-  title: 'Paquete de pruebas',
+  title: 'Para la corte',
   noDate: 'Sin fecha',
   empty: {
     title: 'Primero agregue pruebas',
@@ -19,7 +19,7 @@ export const packet: typeof english = {
     includeDescriptions: 'Sus descripciones',
     count: 'Eligió {{selectedCount, number}} de {{itemCount, number}}',
     selectAll: 'Elegir todas',
-    selectNone: 'Quitar todas',
+    selectNone: 'No elegir ninguna',
     nothingPicked: 'Elija al menos una prueba',
   },
   order: {
@@ -41,7 +41,7 @@ export const packet: typeof english = {
     saved: 'Se movió la prueba',
   },
   summary: {
-    title: 'Resumen para ayuda legal',
+    title: 'Resumen',
     heading: 'Su caso en dos páginas',
     message:
       'Llévelo cuando vea a un abogado o vaya a ayuda legal. Les ahorra tiempo. Sale en inglés.',
@@ -74,6 +74,8 @@ export const packet: typeof english = {
       unsupported:
         'Este PDF no se pudo copiar tal cual. Imprímalo aparte. El paquete trae una página con su número.',
       damaged: 'Este archivo está dañado y quedó fuera. Trate de conseguir otra copia y agréguela.',
+      undecodable:
+        'Este teléfono no pudo mostrar esta foto y quedó fuera. Trate de imprimirla aparte.',
       unreadable:
         'No se puede abrir este archivo y quedó fuera. Agréguelo de nuevo si aún lo tiene.',
       characters: 'Esta prueba tiene caracteres que saldrán como [?].',
@@ -93,7 +95,7 @@ export const packet: typeof english = {
     previousVolume: 'Tomo anterior',
     nextVolume: 'Tomo siguiente',
     viewFailed: 'No se pudo mostrar la vista previa. Guarde el PDF y revíselo antes de entregarlo.',
-    share: 'Imprimir, guardar o enviar',
+    share: 'Imprimir o compartir',
     shareFailed: 'No se pudo compartir, intente de nuevo',
   },
 };

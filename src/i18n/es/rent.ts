@@ -1,7 +1,7 @@
 import type { rent as english } from '../en/rent';
 
 export const rent: typeof english = {
-  title: 'Registro de renta',
+  title: 'Su renta',
   add: 'Agregar',
   kinds: { due: 'Renta que venció', paid: 'Renta pagada', refused: 'Ofrecida y rechazada' },
   methods: {
@@ -15,7 +15,8 @@ export const rent: typeof english = {
   hasReceipt: 'Con comprobante',
   empty: {
     title: 'Lleve la cuenta de su renta',
-    message: 'Una lista clara le ayuda a explicar su lado. Empiece con el primer mes en duda.',
+    message:
+      'Una lista clara le ayuda a explicar su lado. Empiece con el primer mes que el dueño le reclama.',
     due: 'La renta que venció cada mes',
     paid: 'Cada pago que hizo',
     refused: 'La renta que ofreció y le rechazaron',
@@ -36,7 +37,7 @@ export const rent: typeof english = {
     skip: 'No, saltar',
   },
   form: {
-    addTitle: 'Agregar al registro',
+    addTitle: 'Nueva entrada',
     editTitle: 'Editar entrada',
     kind: '¿Qué pasó?',
     kinds: {
@@ -50,6 +51,7 @@ export const rent: typeof english = {
     amount: 'Cantidad en dólares',
     amountRequired: 'Escriba la cantidad.',
     method: 'Forma de pago',
+    chooseMethod: 'Elija una',
     save: 'Guardar entrada',
     saved: 'Entrada guardada',
     delete: 'Borrar entrada',

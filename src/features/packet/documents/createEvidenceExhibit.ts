@@ -80,7 +80,7 @@ async function addPhotoItem(
   exhibit: Exhibit,
 ): Promise<ExhibitResult> {
   const image = await renderImage(task, item);
-  if (!image) return { problem: 'damaged' };
+  if (!image) return { problem: 'undecodable' };
   addPhoto(exhibit.flow, await createImageGraphic(image.bytes));
   return { exhibit: { ...exhibit, mediaBytes: image.bytes.length } };
 }

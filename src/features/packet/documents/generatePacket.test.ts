@@ -269,6 +269,15 @@ describe('samples', () => {
     expect((await generateAndRead([video])).text).toContain('No still picture could be made.');
   });
 
+  test('names a photo that the device cannot decode', async () => {
+    const photo = await addSample('photo-heic-named.jpg', { title: 'Leak' });
+    context.services.imageProcessor.renderJpeg = () => Promise.reject(new Error('No decoder'));
+
+    const { problems } = await generatePacket(context, { ...ALL_OFF, items: [photo] });
+
+    expect(problems).toEqual([{ title: 'Leak', reason: 'undecodable' }]);
+  });
+
   test('makes no volume when the only file cannot be decrypted', async () => {
     const photo = await addSample('photo-exif-rotated.jpg', { title: 'Leak' });
     context.storage.files.delete(photo.encryptedPath);

@@ -147,8 +147,8 @@ function addAnswers(flow: PageFlow, { content, answers }: SummaryData): void {
   addHeading(flow, heading, note);
   const columns = [
     { heading: 'Question' },
-    { heading: 'Answer', width: 60, style: textStyles.smallBold },
-    { heading: 'Defense raised', width: 205 },
+    { heading: 'Answer', width: 58, style: textStyles.smallBold },
+    { heading: 'Possible defense', width: 190 },
   ];
   addCompactTable(flow, columns, rows);
 }

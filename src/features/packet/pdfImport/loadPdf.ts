@@ -6,7 +6,7 @@ import type { FileReader } from '@/platform/storageServices';
 import { PdfImportError } from './PdfImportError';
 
 /** pdf-lib decrypts in JavaScript, byte by byte, and cannot pause within a stream. */
-export const MAX_ENCRYPTED_BYTES = 2 * 1024 * 1024;
+const MAX_ENCRYPTED_BYTES = 2 * 1024 * 1024;
 
 const LOAD_OPTIONS = { updateMetadata: false, preserveXFA: true };
 /** The number of objects that the parser reads before it yields the thread. */

@@ -8,6 +8,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
 import { ErrorBanner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { Divider } from '@/ui/Card';
 import { joinSentences } from '@/ui/joinSentences';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
@@ -110,6 +111,7 @@ export function DocumentPreview({ kind, title, volumes }: DocumentPreviewProps) 
           ])}
         </Text>
       </ScrollView>
+      <Divider />
       <PdfArea key={volume.uri} uri={volume.uri} />
     </Screen>
   );

@@ -88,7 +88,7 @@ module.exports = defineConfig(
       '@typescript-eslint/no-deprecated': [
         'error',
         // The types mark the standard x and y attributes of SVG shapes as deprecated transforms.
-        { allow: [{ from: 'package', package: 'react-native-svg', name: ['x', 'y'] }] },
+        { allow: ['x', 'y'] },
       ],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },

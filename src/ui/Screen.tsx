@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useCanGoBack } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { createContext, type ReactNode, use, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from './Button';
+import { CloseButton } from './CloseButton';
 import { ToastOutlet } from './Toast';
 import { CONTROL_MIN_HEIGHT, radius, spacing } from './tokens';
 import { useColors } from './useColors';
@@ -17,6 +18,13 @@ import { useIsLargeText } from './useIsLargeText';
 
 /** Scrolls the enclosing `Screen` to one of its descendants. */
 export const ScrollToViewContext = createContext<((view: ViewInstance) => void) | null>(null);
+
+function NativeHeader({ title }: { title: string }) {
+  const canGoBack = useCanGoBack();
+  return (
+    <Stack.Screen options={canGoBack ? { title } : { title, headerLeft: () => <CloseButton /> }} />
+  );
+}
 
 interface ScreenProps {
   /** The title of the native header. It stays visible while locked, so it holds no case content. */
@@ -66,7 +74,7 @@ export function Screen({
         { backgroundColor: colors.background, paddingTop: title === undefined ? insets.top : 0 },
       ]}
     >
-      {title !== undefined && <Stack.Screen options={{ title }} />}
+      {title !== undefined && <NativeHeader title={title} />}
       {header}
       <View style={styles.fill}>
         {isScrollable ? (

@@ -116,6 +116,7 @@ export const typography = {
   body: { fontSize: 17, lineHeight: 25, weight: 'regular', maxScale: 2 },
   secondary: { fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2 },
   label: { fontSize: 13, lineHeight: 18, weight: 'semibold', maxScale: 2 },
+  headerTitle: { fontSize: 16, lineHeight: 20, weight: 'semibold', maxScale: 1.2 },
   tabLabel: { fontSize: 12, lineHeight: 16, weight: 'semibold', maxScale: 1.2 },
 } as const;
 export type TextVariant = keyof typeof typography;

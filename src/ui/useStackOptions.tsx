@@ -3,16 +3,12 @@ import type { NativeStackNavigationOptions } from 'expo-router';
 import { useI18n } from '@/i18n/useI18n';
 
 import { CloseButton } from './CloseButton';
+import { Heading } from './Text';
 import { fontFamilies, radius, typography } from './tokens';
 import { useColors } from './useColors';
 import { useIsLargeText } from './useIsLargeText';
 
 const SHEET_HEIGHT_FRACTION = 0.72;
-
-interface ScreenOptionsInput {
-  route: { name: string };
-  navigation: { canGoBack: () => boolean };
-}
 
 /** Returns a stack's `screenOptions`. The `(modals)` and `(sheets)` groups select a presentation. */
 export function useStackOptions() {
@@ -20,7 +16,7 @@ export function useStackOptions() {
   const colors = useColors();
   const isLargeText = useIsLargeText();
 
-  return ({ route, navigation }: ScreenOptionsInput): NativeStackNavigationOptions => {
+  return ({ route }: { route: { name: string } }): NativeStackNavigationOptions => {
     if (route.name.startsWith('(sheets)/')) {
       return {
         presentation: 'formSheet',
@@ -46,8 +42,15 @@ export function useStackOptions() {
       },
       contentStyle: { backgroundColor: colors.background },
     };
-    const closableOptions = { ...headerOptions, headerLeft: () => <CloseButton /> };
-    if (route.name.startsWith('(modals)/')) return { ...closableOptions, presentation: 'modal' };
-    return navigation.canGoBack() ? headerOptions : closableOptions;
+    if (isLargeText) {
+      // Android's own title follows the text size without a limit, and is then cut short.
+      headerOptions.headerTitle = ({ children }) => (
+        <Heading variant="headerTitle" align="center">
+          {children}
+        </Heading>
+      );
+    }
+    if (!route.name.startsWith('(modals)/')) return headerOptions;
+    return { ...headerOptions, presentation: 'modal', headerLeft: () => <CloseButton /> };
   };
 }

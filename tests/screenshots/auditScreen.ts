@@ -34,7 +34,8 @@ function findLayoutProblems(minTouchSize) {
     const { scrollWidth, clientWidth } = textNode.parentElement;
     if (left < -1 || right > window.innerWidth + 8 || scrollWidth > clientWidth + 1)
       problems.push(`clipped text: ${textNode.data}`);
-    for (const word of textNode.data.matchAll(/\p{L}{2,14}/gu)) {
+    // At 200% a word of more than 12 letters can be wider than a 320-point screen.
+    for (const word of textNode.data.matchAll(/(?<!\p{L})\p{L}{2,12}(?!\p{L})/gu)) {
       range.setStart(textNode, word.index);
       range.setEnd(textNode, word.index + word[0].length);
       if (range.getClientRects().length > 1) problems.push(`split word: ${word[0]}`);

@@ -13,7 +13,7 @@ captureScreen('not-found', { path: '/missing', case: 'empty' });
 captureScreen('unexpected-error', {
   path: '/',
   case: 'empty',
-  prepare(services) {
+  prepare: (services) => {
     services.appState.subscribe = () => {
       throw new Error('appState.subscribe failed');
     };

@@ -5,7 +5,7 @@ captureScreen('settings', { path: '/settings', case: 'empty', isMain: true, isFu
 captureScreen('settings-no-passcode', {
   path: '/settings',
   case: 'empty',
-  prepare(services) {
+  prepare: (services) => {
     services.authenticator.isPasscodeSet = false;
   },
 });

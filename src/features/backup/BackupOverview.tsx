@@ -19,7 +19,6 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 import { FailureBanner } from './FailureBanner';
-import { formatTimestamp } from './formatTimestamp';
 
 const STEP_NAMES = ['code', 'save', 'copy'] as const;
 
@@ -40,7 +39,7 @@ function StatusCard() {
       )}
       {lastSavedAtMs !== null && (
         <Text weight="semibold">
-          {t('backup.overview.lastSaved', formatTimestamp(i18n, lastSavedAtMs))}
+          {t('backup.overview.lastSaved', i18n.format.timestamp(lastSavedAtMs))}
         </Text>
       )}
       <Text variant="secondary" color="textSecondary">

@@ -24,7 +24,6 @@ import { useConfirm } from '@/ui/useConfirm';
 
 import type { UnlockedBackup } from './EnterCodeStep';
 import { FailureBanner } from './FailureBanner';
-import { formatTimestamp } from './formatTimestamp';
 import { ProgressStep } from './ProgressStep';
 import { useFallibleAction } from './useFallibleAction';
 
@@ -89,7 +88,7 @@ export function ReviewStep({ backup: { source, manifest }, onChooseFile }: Revie
       <EmptyState
         icon={LockKeyholeOpen}
         title={t('backup.restore.reviewHeading')}
-        message={t('backup.restore.reviewMessage', formatTimestamp(i18n, manifest.createdAt))}
+        message={t('backup.restore.reviewMessage', i18n.format.timestamp(manifest.createdAt))}
       >
         <CardList>
           <InfoRow

@@ -64,7 +64,7 @@ test('the hearing becomes the next date on Home', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: /^Next date: Hearing.*January 21.*In 10 days.*Confirm with clerk/,
+      name: /^Next date: Hearing.*In 10 days.*Jan 21.*Confirm with clerk/,
     }),
   ).toBeOnTheScreen();
 });

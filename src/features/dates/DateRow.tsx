@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 
-import { formatKeyDateTime } from '@/data/key-dates/formatKeyDateTime';
 import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
 import { isReminderUpcoming } from '@/data/key-dates/reminders';
 import type { I18n } from '@/i18n/getI18n';
@@ -19,17 +18,24 @@ import { Touchable } from '@/ui/Touchable';
 import { useColors } from '@/ui/useColors';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 
-function DateTile({ date, isPast }: { date: string; isPast: boolean }) {
-  const { format } = useI18n();
+function DateTile({
+  month,
+  dayOfMonth,
+  isPast,
+}: {
+  month: string;
+  dayOfMonth: number;
+  isPast: boolean;
+}) {
   const colors = useColors();
   const color = isPast ? 'textSecondary' : 'onBrand';
   return (
     <View style={[styles.tile, { backgroundColor: isPast ? colors.surfaceMuted : colors.brand }]}>
       <Text variant="label" color={color}>
-        {format.month(date)}
+        {month}
       </Text>
       <Text variant="title" color={color}>
-        {Number(date.slice(-2))}
+        {dayOfMonth}
       </Text>
     </View>
   );
@@ -58,29 +64,32 @@ export function DateRow({ keyDate, today }: { keyDate: KeyDate; today: string })
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   const day = isThisYear && !isLargeText ? format.weekday(date) : format.weekdayDate(date);
   const source = t(`dates.sources.${keyDate.source}`);
+  const details = `${time === null ? day : `${day}, ${format.time(time)}`} · ${source}`;
+  const month = format.month(date);
+  const dayOfMonth = Number(date.slice(-2));
   const reminder = describeReminder(keyDate, i18n, clock.getTimeMs());
   const status = t(confirmedWithClerk ? 'dates.confirmed' : 'dates.unconfirmed');
 
   return (
     <Touchable
       accessibilityLabel={joinSentences([
+        !isLargeText && `${month} ${dayOfMonth}`,
         label,
-        formatKeyDateTime(keyDate, i18n),
-        isPast && t('dates.past'),
-        status,
-        source,
+        details,
         reminder,
+        status,
+        isPast && t('dates.past'),
       ])}
       onPress={() => router.push(`/dates/${id}`)}
       style={[useCardStyle(), styles.row]}
     >
-      {!isLargeText && <DateTile date={date} isPast={isPast} />}
+      {!isLargeText && <DateTile month={month} dayOfMonth={dayOfMonth} isPast={isPast} />}
       <Column fill style={styles.details}>
         <Text variant="headline" color={isPast ? 'textSecondary' : 'text'}>
           {label}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {`${time === null ? day : `${day}, ${format.time(time)}`} · ${source}`}
+          {details}
         </Text>
         {reminder !== null && (
           <Text variant="secondary" color="textSecondary">

@@ -38,9 +38,9 @@ test('lists dates in ascending order and marks a date as past once its day has e
   });
 
   expect(await listRowNames()).toEqual([
-    'Notice. Sunday, January 10, 2027. Past. Confirm with clerk. From papers',
-    'Today. Monday, January 11, 2027 at 8:00 AM. Confirm with clerk. From papers',
-    'Hearing. Thursday, January 21, 2027. Confirm with clerk. From papers',
+    'Jan 10. Notice. Sunday · From papers. Confirm with clerk. Past',
+    'Jan 11. Today. Monday, 8:00 AM · From papers. Confirm with clerk',
+    'Jan 21. Hearing. Thursday · From papers. Confirm with clerk',
   ]);
 });
 
@@ -61,7 +61,7 @@ test('saves a date without claiming a reminder when permission is refused', asyn
   await addKeyDate(HEARING);
 
   expect(
-    await screen.findByRole('button', { name: /^Hearing.*Reminder is not set yet/ }),
+    await screen.findByRole('button', { name: /Hearing.*Reminder is not set yet/ }),
   ).toBeOnTheScreen();
   expect(await screen.findByText('Reminders are off in phone settings')).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('says that the calendar is outdated when an edit cannot reach it', async ()
     keyDates: [{ ...HEARING, calendarEventId: 'event-1' }],
     calendarPermission: 'denied',
   });
-  await pressButton(/^Hearing/);
+  await pressButton(/Hearing/);
   await pickValue('Date', '2027-02-02');
 
   await pressButton('Save date');
@@ -113,13 +113,13 @@ test('says that the calendar is outdated when an edit cannot reach it', async ()
 
 test('changing the date clears the confirmation', async () => {
   await renderDates({ keyDates: [{ ...HEARING, confirmedWithClerk: true }] });
-  await pressButton(/^Hearing/);
+  await pressButton(/Hearing/);
 
   await pickValue('Date', '2027-02-02');
   await pressButton('Save date');
 
   expect(
-    await screen.findByRole('button', { name: /February 2.*Confirm with clerk/ }),
+    await screen.findByRole('button', { name: /^Feb 2.*Confirm with clerk/ }),
   ).toBeOnTheScreen();
 });
 
@@ -170,7 +170,7 @@ test('closing a changed form asks first and can keep the text', async () => {
 
 test('deletes a date after the confirmation', async () => {
   await renderDates({ keyDates: [HEARING] });
-  await pressButton(/^Hearing/);
+  await pressButton(/Hearing/);
 
   await pressButton('Delete this date');
   await pressDialogButton('Delete');

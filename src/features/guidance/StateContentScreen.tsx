@@ -1,7 +1,11 @@
+import { useRouter } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 
 import type { StateContent } from '@/content/types';
 import { useStateContent } from '@/data/case/caseHooks';
+import { useI18n } from '@/i18n/useI18n';
+import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { UnlistedStateNotice } from '@/ui/UnlistedStateNotice';
 
@@ -12,6 +16,24 @@ interface StateContentScreenProps {
 
 /** A screen that has content only for a listed state. */
 export function StateContentScreen({ title, children }: StateContentScreenProps) {
+  const { t } = useI18n();
+  const router = useRouter();
   const content = useStateContent();
-  return <Screen title={title}>{content ? children(content) : <UnlistedStateNotice />}</Screen>;
+  if (!content)
+    return (
+      <Screen title={title}>
+        <UnlistedStateNotice />
+      </Screen>
+    );
+  return (
+    <Screen title={title}>
+      {children(content)}
+      <Button
+        label={t('defenses.talkToLegalAid')}
+        icon={Phone}
+        variant="secondary"
+        onPress={() => router.dismissTo('/help')}
+      />
+    </Screen>
+  );
 }

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { countDaysBetween, useToday } from '@/data/calendarDate';
 import { useCase } from '@/data/case/caseHooks';
-import { formatKeyDateTime } from '@/data/key-dates/formatKeyDateTime';
 import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Badge } from '@/ui/Badge';
@@ -42,8 +41,7 @@ export function NoDateCard() {
 }
 
 export function NextDateCard({ keyDate }: { keyDate: KeyDate }) {
-  const i18n = useI18n();
-  const { t, format } = i18n;
+  const { t, format } = useI18n();
   const router = useRouter();
   const colors = useColors();
   const today = useToday();
@@ -56,16 +54,11 @@ export function NextDateCard({ keyDate }: { keyDate: KeyDate }) {
   const location = isHearing ? courtName : null;
   const details = [time && format.time(time), location].filter(Boolean).join(' · ');
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const day = isThisYear ? format.weekdayMonthDay(date) : format.weekdayDate(date);
 
   return (
     <Touchable
-      accessibilityLabel={joinSentences([
-        title,
-        formatKeyDateTime(keyDate, i18n),
-        countdown,
-        location,
-        status,
-      ])}
+      accessibilityLabel={joinSentences([title, countdown, day, details, status])}
       onPress={() => router.navigate('/dates')}
       style={[styles.card, { backgroundColor: colors.brand }]}
     >
@@ -78,7 +71,7 @@ export function NextDateCard({ keyDate }: { keyDate: KeyDate }) {
         </Text>
       </Row>
       <Text variant="largeTitle" color="onBrand">
-        {isThisYear ? format.weekdayMonthDay(date) : format.weekdayDate(date)}
+        {day}
       </Text>
       {details !== '' && <Text color="onBrandSecondary">{details}</Text>}
       <View style={styles.badge}>

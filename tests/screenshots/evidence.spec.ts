@@ -135,3 +135,21 @@ captureScreen('evidence-missing-key', {
   prepare: ({ keyStore }) => keyStore.deleteItem('fileKey'),
   act: openItem('Leaking ceiling'),
 });
+captureScreen('evidence-note-form', {
+  path: '/evidence/note?category=repairs',
+  case: 'sample',
+  act: async (page, t) => {
+    await page.getByLabel(t('evidence.form.noteText')).fill('The manager came by at 9.');
+    await page.getByText(t('evidence.form.noteLength', { length: 25, maxLength: 5000 })).waitFor();
+  },
+});
+captureScreen('evidence-capture-lost', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  prepare: async ({ database, keyStore }) => {
+    const connection = database.open(await keyStore.getItem('databaseKey'));
+    const capture = JSON.stringify({ category: 'repairs', date: '2027-01-11' });
+    connection.db.run(`INSERT INTO drafts VALUES ('pendingCapture', '${capture}')`);
+    connection.close();
+  },
+});

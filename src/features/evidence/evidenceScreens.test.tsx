@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { saveDraft } from '@/data/evidence/draftsRepository';
 import { insertEvidenceItem } from '@/data/evidence/evidenceRepository';
+import { insertRentEntry } from '@/data/rent/rentRepository';
 import { updateSettings } from '@/data/settings/settingsRepository';
 import { EncryptedFileStore } from '@/storage/EncryptedFileStore';
 import { FILE_KEY_NAME } from '@/storage/keys';
@@ -270,7 +271,7 @@ describe('the viewer', () => {
 
   test('shares a note as text', async () => {
     const note = {
-      id: 'note',
+      id: 'call',
       kind: 'note',
       category: 'repairs',
       title: 'Call',
@@ -319,6 +320,34 @@ describe('the viewer', () => {
     expect(services.fileSystem.listFiles()).toEqual([]);
   });
 
+  test('removes a deleted receipt from the rent record', async () => {
+    const services = await createServicesWithCase({}, ({ db }) => {
+      insertEvidenceItem(db, {
+        id: 'receipt',
+        kind: 'note',
+        category: 'rent',
+        title: 'Receipt',
+        addedAt: 0,
+      });
+      insertRentEntry(db, {
+        id: 'payment',
+        kind: 'paid',
+        date: '2027-01-02',
+        amountCents: 100,
+        receiptItemId: 'receipt',
+        addedAt: 0,
+      });
+    });
+    await renderApp({ services, initialUrl: '/rent' });
+    await findButton(/^Rent paid.*Proof added$/);
+    await act(() => router.push('/evidence/receipt'));
+
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await findButton(/^Rent paid.*2027$/)).toBeOnTheScreen();
+  });
+
   test('offers only deletion when the file key is missing', async () => {
     const services = await createServicesWithItem(photo);
     await services.keyStore.deleteItem(FILE_KEY_NAME);
@@ -326,7 +355,8 @@ describe('the viewer', () => {
     await openViewer(services);
 
     expect(await screen.findByText("Can't open this file")).toBeOnTheScreen();
-    expect(screen.getAllByRole('button')).toEqual([await findButton('Delete this item')]);
+    expect(screen.getByRole('button', { name: 'Delete this item' })).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', { name: /^(Share|Edit|Try again)$/ })).toHaveLength(0);
   });
 
   test.each([

@@ -54,7 +54,7 @@ export const evidence = {
     recoveredMessage: 'The app closed while you took a photo. The photo is safe here.',
     recoveredAction: 'Add a title',
     lostTitle: 'Your last photo was not saved',
-    lostMessage: 'The app closed while the camera was open. Please take the photo again.',
+    lostMessage: 'The app closed before it could save the photo. Please take it again.',
     lostAction: 'OK',
   },
   sources: {

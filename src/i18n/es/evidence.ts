@@ -56,7 +56,7 @@ export const evidence: typeof english = {
     recoveredMessage: 'La app se cerró mientras tomaba una foto. La foto está a salvo aquí.',
     recoveredAction: 'Poner un título',
     lostTitle: 'Su última foto no se guardó',
-    lostMessage: 'La app se cerró con la cámara abierta. Por favor, tome la foto otra vez.',
+    lostMessage: 'La app se cerró antes de guardar la foto. Por favor, tómela otra vez.',
     lostAction: 'Entendido',
   },
   sources: {

@@ -28,7 +28,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
         <RowTitle title={title} subtitle={subtitle} />
       </Pressable>
       <Switch
-        aria-label={joinSentences([title, subtitle])}
+        accessibilityLabel={joinSentences([title, subtitle])}
         value={isOn}
         onValueChange={onChange}
         hitSlop={12}

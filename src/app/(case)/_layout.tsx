@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useOpenDatesOnReminderTap } from '@/features/dates/useOpenDatesOnReminderTap';
+import { useOpenCaptureNotice } from '@/features/evidence/useOpenCaptureNotice';
 import { LockCover } from '@/features/lock/LockCover';
 import { useStackOptions } from '@/ui/useStackOptions';
 
@@ -9,6 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function CaseLayout() {
   useOpenDatesOnReminderTap();
+  useOpenCaptureNotice();
   return (
     <Stack
       screenOptions={useStackOptions()}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCardStyle } from '@/ui/Card';
@@ -7,10 +8,13 @@ import { Column } from '@/ui/layout';
 import { Heading, Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
+const PAGE_ROW_COUNT = 50;
+
 interface PacketListProps<Row> extends Pick<
   FlashListProps<Row>,
-  'data' | 'renderItem' | 'keyExtractor' | 'ListFooterComponent'
+  'renderItem' | 'keyExtractor' | 'ListFooterComponent'
 > {
+  data: Row[];
   heading: string;
   intro: string;
   /** Shown between the introduction and the rows. */
@@ -18,10 +22,26 @@ interface PacketListProps<Row> extends Pick<
 }
 
 /** The list of one step of the packet flow. */
-export function PacketList<Row>({ heading, intro, children, ...listProps }: PacketListProps<Row>) {
+export function PacketList<Row>({
+  data,
+  heading,
+  intro,
+  children,
+  ...listProps
+}: PacketListProps<Row>) {
+  const isFocused = useIsFocused();
+  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
+  const hasMoreRows = rowLimit < data.length;
   return (
     <FlashList
       {...listProps}
+      // A navigator may collapse a covered screen, and FlashList mounts every row of zero height.
+      data={data.slice(0, rowLimit)}
+      onEndReached={() => {
+        if (isFocused && hasMoreRows) setRowLimit(rowLimit + PAGE_ROW_COUNT);
+      }}
+      onEndReachedThreshold={2}
+      ListFooterComponent={hasMoreRows ? null : listProps.ListFooterComponent}
       // By default the list would scroll to follow a row that moves.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 
 import { useRentEntries } from '@/data/rent/rentHooks';
 import { RENT_KINDS, type RentEntry } from '@/data/rent/rentRepository';
@@ -18,6 +19,8 @@ import { RentRow, type RentRowProps } from './RentRow';
 import { RentSuggestionCard } from './RentSuggestionCard';
 import { RentTotals } from './RentTotals';
 
+const PAGE_ROW_COUNT = 50;
+
 const getMonth = (entry: RentEntry | undefined) => entry?.date.slice(0, 'YYYY-MM'.length);
 
 /** Newest first, so that a confirmed suggestion appears right below the totals. */
@@ -33,6 +36,8 @@ export function RentScreen() {
   const { t } = useI18n();
   const router = useRouter();
   const entries = useRentEntries();
+  const isFocused = useIsFocused();
+  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
   const openForm = () => router.navigate('/rent/entry');
 
   if (entries.length === 0) {
@@ -69,7 +74,12 @@ export function RentScreen() {
       floatingAction={{ label: t('rent.add'), icon: Plus, onPress: openForm }}
     >
       <FlashList
-        data={createRows(entries)}
+        // The limit bounds the rows that mount while a navigator collapses this covered screen.
+        data={createRows(entries).slice(0, rowLimit)}
+        onEndReached={() => {
+          if (isFocused && rowLimit < entries.length) setRowLimit(rowLimit + PAGE_ROW_COUNT);
+        }}
+        onEndReachedThreshold={2}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <RentRow {...item} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,13 +1,11 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/findChromium';
 
 const PRODUCTION_PORT = 8082;
 
 /** The address of a running `npm run dev`. Without it, a production preview is started. */
 const previewUrl = process.env.PREVIEW_URL;
-const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   timeout: 180_000,
@@ -21,7 +19,7 @@ export default defineConfig({
     timezoneId: 'America/Detroit',
     reducedMotion: 'reduce',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },

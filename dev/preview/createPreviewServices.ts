@@ -5,6 +5,7 @@ import { browserOptions } from '../fakes/browser/browserOptions';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createCase } from '../sample/createCase';
 import { createSampleCase } from '../sample/createSampleCase';
+import { createSizedCase } from '../sample/createSizedCase';
 
 declare global {
   interface Window {
@@ -27,8 +28,10 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Fak
     state: CASE_STATES.find((state) => state === query.get('state')),
     paperType: PAPER_TYPES.find((paperType) => paperType === query.get('paper')),
   };
-  if (query.get('case') === 'empty') await createCase(services, caseOptions);
-  if (query.get('case') === 'sample') await createSampleCase(services, caseOptions);
+  const caseName = query.get('case');
+  if (caseName === 'empty') await createCase(services, caseOptions);
+  if (caseName === 'sample') await createSampleCase(services, caseOptions);
+  if (caseName === 'usual' || caseName === 'huge') await createSizedCase(services, caseName);
 
   window.fakeServices = services;
   await window.prepareFakeServices?.(services);

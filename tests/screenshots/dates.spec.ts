@@ -13,6 +13,8 @@ function denyPermissions(services) {
 
 captureScreen('dates', { path: '/dates', case: 'sample', isMain: true });
 
+captureScreen('dates-crowded', { path: '/dates', case: 'huge' });
+
 captureScreen('dates-empty', { path: '/dates', case: 'empty' });
 
 captureScreen('dates-reminders-off', { path: '/dates', case: 'sample', prepare: denyPermissions });

@@ -61,6 +61,18 @@ describe('reminders', () => {
     expect(listFireTimes()).toEqual(['2027-03-13 09:00']);
   });
 
+  test.each([
+    ['08:59', ['2027-01-20 09:00']],
+    ['09:00', []],
+  ])('saved at %s on the day of the reminder fire at %j', async (time, expectedTimes) => {
+    context.services.clock.setTimeMs(new Date(`2027-01-20T${time}`).getTime());
+    notifications.permission = 'granted';
+
+    await saveKeyDate(context, HEARING);
+
+    expect(listFireTimes()).toEqual(expectedTimes);
+  });
+
   test('are replaced when the date is edited', async () => {
     await saveKeyDate(context, HEARING);
 

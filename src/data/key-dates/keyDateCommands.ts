@@ -1,4 +1,5 @@
 import { getCaseRow } from '../case/caseRepository';
+import type { KeyDateContext } from './KeyDateContext';
 import {
   deleteKeyDateRow,
   findHearing,
@@ -7,12 +8,8 @@ import {
   updateKeyDate,
   upsertKeyDate,
 } from './keyDatesRepository';
-import {
-  DEFAULT_REMINDER_LEAD_DAYS,
-  isReminderUpcoming,
-  type KeyDateContext,
-  syncReminders,
-} from './reminders';
+import { DEFAULT_REMINDER_LEAD_DAYS, isReminderUpcoming } from './reminders';
+import { syncReminders } from './syncReminders';
 
 export type KeyDateInput = Omit<KeyDate, 'id' | 'caseId' | 'notificationId' | 'calendarEventId'> & {
   /** Absent for a new date. */

@@ -5,17 +5,35 @@ import { useServices } from '@/platform/useServices';
 
 import { useToday } from '../calendarDate';
 import { useDatabaseMutation, useDatabaseQuery } from '../databaseHooks';
+import type { KeyDateContext } from './KeyDateContext';
 import {
   findHearing,
   findKeyDate,
-  findNextKeyDate,
-  listKeyDates,
+  listPastKeyDates,
+  listUpcomingKeyDates,
   type ReminderLeadDays,
 } from './keyDatesRepository';
-import { isReminderUpcoming, type KeyDateContext } from './reminders';
+import { isReminderUpcoming } from './reminders';
+import { listUpcomingReminders } from './syncReminders';
 
-export function useKeyDates() {
-  return useDatabaseQuery(['keyDates', 'all'], listKeyDates);
+export function useUpcomingKeyDates(today: string, limit: number) {
+  return useDatabaseQuery(['keyDates', 'upcoming', today, limit], (db) =>
+    listUpcomingKeyDates(db, today, limit),
+  );
+}
+
+export function usePastKeyDates(today: string, limit: number) {
+  return useDatabaseQuery(['keyDates', 'past', today, limit], (db) =>
+    listPastKeyDates(db, today, limit),
+  );
+}
+
+export function useHasUpcomingReminder(): boolean {
+  const { clock } = useServices();
+  return useDatabaseQuery(
+    ['keyDates', 'hasReminder'],
+    (db) => listUpcomingReminders(db, clock.getTimeMs(), 1).length > 0,
+  );
 }
 
 export function useKeyDate(id: string) {
@@ -27,8 +45,7 @@ export function useHearing() {
 }
 
 export function useNextKeyDate() {
-  const today = useToday();
-  return useDatabaseQuery(['keyDates', 'next', today], (db) => findNextKeyDate(db, today));
+  return useUpcomingKeyDates(useToday(), 1)[0] ?? null;
 }
 
 /** Returns a function that runs `command`. Commands run one at a time, as they share the notification list. */

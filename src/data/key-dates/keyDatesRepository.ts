@@ -1,4 +1,4 @@
-import { asc, eq, gte } from 'drizzle-orm';
+import { asc, count, eq, gte, lt } from 'drizzle-orm';
 
 import type { Database } from '@/platform/storageServices';
 import { keyDates } from '@/storage/schema';
@@ -25,15 +25,31 @@ export function findHearing(db: Database): KeyDate | null {
 }
 
 /** A date stays upcoming until its day has ended. */
-export function findNextKeyDate(db: Database, today: string): KeyDate | null {
-  const rows = db
+export function listUpcomingKeyDates(db: Database, today: string, limit: number): KeyDate[] {
+  return db
     .select()
     .from(keyDates)
     .where(gte(keyDates.date, today))
     .orderBy(...ASCENDING_ORDER)
-    .limit(1)
+    .limit(limit)
     .all();
-  return rows[0] ?? null;
+}
+
+/** Returns the latest `limit` past dates in ascending order, and the number of earlier ones. */
+export function listPastKeyDates(db: Database, today: string, limit: number) {
+  const isPast = lt(keyDates.date, today);
+  const pastCount =
+    db.select({ rowCount: count() }).from(keyDates).where(isPast).all()[0]?.rowCount ?? 0;
+  const earlierCount = Math.max(0, pastCount - limit);
+  const pastDates = db
+    .select()
+    .from(keyDates)
+    .where(isPast)
+    .orderBy(...ASCENDING_ORDER)
+    .limit(limit)
+    .offset(earlierCount)
+    .all();
+  return { pastDates, earlierCount };
 }
 
 export function upsertKeyDate(db: Database, keyDate: KeyDate): void {

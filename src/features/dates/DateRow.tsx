@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
@@ -52,7 +53,13 @@ function describeReminder(
     : t('dates.reminderSet', { count: reminderLeadDays });
 }
 
-export function DateRow({ keyDate, today }: { keyDate: KeyDate; today: string }) {
+export const DateRow = memo(function DateRow({
+  keyDate,
+  today,
+}: {
+  keyDate: KeyDate;
+  today: string;
+}) {
   const i18n = useI18n();
   const { t, format } = i18n;
   const router = useRouter();
@@ -106,7 +113,7 @@ export function DateRow({ keyDate, today }: { keyDate: KeyDate; today: string })
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/data/calendarDate';
-import { useKeyDates } from '@/data/key-dates/keyDatesHooks';
+import { usePastKeyDates, useUpcomingKeyDates } from '@/data/key-dates/keyDatesHooks';
 import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Banner } from '@/ui/Banner';
@@ -25,6 +25,9 @@ import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 
 /** More past dates would push the upcoming ones off the screen. */
 const RECENT_PAST_DATE_COUNT = 2;
+const FIRST_PAGE_SIZE = 12;
+/** In points. Rows beyond it are not mounted. */
+const DRAW_DISTANCE = 80;
 
 /** A string is a section title. */
 type ListItem = KeyDate | string;
@@ -33,16 +36,17 @@ export function DatesScreen() {
   const { t } = useI18n();
   const router = useRouter();
   const today = useToday();
-  const keyDates = useKeyDates();
-  const [showsAllPastDates, setShowsAllPastDates] = useState(false);
+  const [pastLimit, setPastLimit] = useState(RECENT_PAST_DATE_COUNT);
+  const [upcomingLimit, setUpcomingLimit] = useState(FIRST_PAGE_SIZE);
+  const { pastDates, earlierCount } = usePastKeyDates(today, pastLimit);
+  const upcomingDates = useUpcomingKeyDates(today, upcomingLimit);
 
-  const pastDates = keyDates.filter(({ date }) => date < today);
-  const upcomingDates = keyDates.slice(pastDates.length);
-  const hiddenCount = showsAllPastDates
-    ? 0
-    : Math.max(0, pastDates.length - RECENT_PAST_DATE_COUNT);
+  function loadNextPage() {
+    if (upcomingDates.length === upcomingLimit) setUpcomingLimit(2 * upcomingLimit);
+  }
+
   const items: ListItem[] = [
-    ...(pastDates.length > 0 ? [t('dates.past'), ...pastDates.slice(hiddenCount)] : []),
+    ...(pastDates.length > 0 ? [t('dates.past'), ...pastDates] : []),
     ...(upcomingDates.length > 0 ? [t('dates.upcoming'), ...upcomingDates] : []),
   ];
   const addAction = { label: t('dates.add'), icon: Plus, onPress: () => router.push('/dates/new') };
@@ -56,11 +60,11 @@ export function DatesScreen() {
     <Column gap="md">
       <PageTitle title={t('common.tabs.dates')} />
       <Banner message={t('dates.banner')} />
-      <ReminderPermissionNotice upcomingDates={upcomingDates} />
+      <ReminderPermissionNotice />
     </Column>
   );
 
-  if (keyDates.length === 0) {
+  if (items.length === 0) {
     return (
       <Screen>
         {header}
@@ -83,6 +87,8 @@ export function DatesScreen() {
       <FlashList
         data={items}
         extraData={today}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={loadNextPage}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -91,11 +97,11 @@ export function DatesScreen() {
           <>
             {header}
             <LinkButton {...clerkAction} />
-            {hiddenCount > 0 && (
+            {earlierCount > 0 && (
               <LinkButton
-                label={t('dates.showEarlier', { count: hiddenCount })}
+                label={t('dates.showEarlier', { count: earlierCount })}
                 icon={ChevronUp}
-                onPress={() => setShowsAllPastDates(true)}
+                onPress={() => setPastLimit(pastLimit + earlierCount)}
               />
             )}
           </>

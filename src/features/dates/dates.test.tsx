@@ -54,6 +54,24 @@ test('shows older past dates on request', async () => {
   expect(await listRowNames()).toHaveLength(3);
 });
 
+test('loads later dates as the list is scrolled', async () => {
+  const days = Array.from({ length: 14 }, (_, index) => 12 + index);
+  await renderDates({
+    keyDates: days.map((day) => ({ label: `Day ${day}`, date: `2027-01-${day}` })),
+  });
+  const [firstRow] = await screen.findAllByRole('button', { name: /with clerk/ });
+
+  await fireEvent.scroll(firstRow, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 700 },
+      contentSize: { width: 400, height: 1300 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: /Day 25/ })).toBeOnTheScreen();
+});
+
 test('saves a date without claiming a reminder when permission is refused', async () => {
   const services = await renderDates();
   services.notifications.promptAnswer = 'denied';

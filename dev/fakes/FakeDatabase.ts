@@ -24,7 +24,7 @@ export class FakeDatabase implements DatabaseService {
     return this.file !== null;
   }
 
-  /** While the database is open, the same key shares its connection, as in expo-sqlite. */
+  /** sql.js cannot share a file between connections, so a second call shares the connection. */
   open(keyHex: string): DatabaseConnection {
     this.file ??= { keyHex, bytes: new Uint8Array() };
     if (this.openDatabase?.keyHex !== keyHex) this.close();

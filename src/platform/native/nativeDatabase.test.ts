@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { File } from 'expo-file-system';
 import { deleteDatabaseSync, openDatabaseSync } from 'expo-sqlite';
 
@@ -7,7 +8,12 @@ jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn(), deleteDatabaseSyn
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { document: 'file:///files/' } }));
 
 const KEY_HEX = 'ab'.repeat(32);
-const sqlite = { execSync: jest.fn(), getFirstSync: jest.fn(), closeSync: jest.fn() };
+const sqlite = {
+  execSync: jest.fn(),
+  getFirstSync: jest.fn(),
+  prepareSync: jest.fn(),
+  closeSync: jest.fn(),
+};
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -32,6 +38,17 @@ test.each([
   sqlite.getFirstSync.mockReturnValue(row);
 
   expect(nativeDatabase.open(KEY_HEX).isCipherActive()).toBe(expectedResult);
+});
+
+test('prepares a repeated query once and binds the parameters of each run', () => {
+  const executeSync = jest.fn(() => ({}));
+  sqlite.prepareSync.mockReturnValue({ executeSync });
+  const { db } = nativeDatabase.open(KEY_HEX);
+
+  for (const value of ['a', 'ab']) db.run(sql`UPDATE drafts SET value = ${value}`);
+
+  expect(sqlite.prepareSync).toHaveBeenCalledTimes(1);
+  expect(executeSync.mock.calls).toEqual([[['a']], [['ab']]]);
 });
 
 test('looks for the database in the default directory of expo-sqlite', () => {

@@ -1,6 +1,11 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { File, Paths } from 'expo-file-system';
-import { deleteDatabaseSync, openDatabaseSync } from 'expo-sqlite';
+import {
+  deleteDatabaseSync,
+  openDatabaseSync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { DatabaseService } from '../storageServices';
 
@@ -13,6 +18,21 @@ function hasDatabaseFile(): boolean {
   return new File(Paths.document, DATABASE_DIRECTORY_NAME, DATABASE_NAME).exists;
 }
 
+/**
+ * drizzle prepares a statement for every query and finalizes none, and expo-sqlite retains each one
+ * until the connection closes. One statement for each SQL text bounds that memory.
+ */
+function createCachingClient(sqlite: SQLiteDatabase): SQLiteDatabase {
+  const statementsBySql = new Map<string, SQLiteStatement>();
+  function prepareSync(sql: string): SQLiteStatement {
+    const statement = statementsBySql.get(sql) ?? sqlite.prepareSync(sql);
+    statementsBySql.set(sql, statement);
+    return statement;
+  }
+  // drizzle's driver calls no other method.
+  return { prepareSync } as SQLiteDatabase;
+}
+
 export const nativeDatabase: DatabaseService = {
   exists: hasDatabaseFile,
 
@@ -23,7 +43,7 @@ export const nativeDatabase: DatabaseService = {
     const sqlite = openDatabaseSync(DATABASE_NAME, { useNewConnection: true });
     sqlite.execSync(`PRAGMA key = "x'${keyHex}'"`);
     return {
-      db: drizzle(sqlite),
+      db: drizzle(createCachingClient(sqlite)),
       isCipherActive: () =>
         sqlite.getFirstSync<{ cipher_status: string }>('PRAGMA cipher_status')?.cipher_status ===
         '1',

@@ -95,6 +95,10 @@ export class FakeFileSystem implements FileSystem {
       }));
   }
 
+  listEntryNames(uri: string): Promise<string[]> {
+    return Promise.resolve(this.listDirectory(uri).map(({ name }) => name));
+  }
+
   createDirectory(uri: string): void {
     if (this.directoryUris.has(uri)) return;
     if (!uri.endsWith('/')) throw new Error(`Directory URI ${uri} does not end with a slash`);

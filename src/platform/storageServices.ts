@@ -44,8 +44,10 @@ export interface FileSystem {
   getSha256(uri: string): Promise<string>;
   /** Returns null when the device does not report its free space. */
   getAvailableBytes(): number | null;
-  /** Returns an empty list when the directory is missing. */
+  /** Blocks for each entry. Returns an empty list when the directory is missing. */
   listDirectory(uri: string): DirectoryEntry[];
+  /** Like `listDirectory`, but off the JavaScript thread, for a directory of any size. */
+  listEntryNames(uri: string): Promise<string[]>;
   /** Creates the directory and its parents, unless it exists. */
   createDirectory(uri: string): void;
   /** Deletes a file, or a directory with its contents, if present. */

@@ -192,7 +192,7 @@ describe('interruptions', () => {
       mode: 'kill',
       arrange: createStore,
       act: importVideo,
-      assert: ({ store }) => expect(store.listNames()).toEqual([]),
+      assert: ({ store }) => expect(store.exists('video')).toBe(false),
     }));
 
   test('reports a disk that fills during an import', async () => {
@@ -255,13 +255,28 @@ describe('names', () => {
     expect([...(await store.readBytes('photo'))]).toEqual([1]);
   });
 
+  test('deleteOrphans lets timers run while it deletes many files', async () => {
+    const { fileSystem, store, directoryUri } = await createStore();
+    for (let index = 0; index < 100; index++) {
+      fileSystem.writeFile(`${directoryUri}orphan-${index}`, Uint8Array.of(1));
+    }
+    const fileCountAtTimer = new Promise((resolve) => {
+      setTimeout(() => resolve(fileSystem.listFiles(directoryUri).length));
+    });
+
+    await store.deleteOrphans(new Set());
+
+    expect(await fileCountAtTimer).toBeGreaterThan(0);
+    expect(fileSystem.listFiles(directoryUri)).toEqual([]);
+  });
+
   test('deleteOrphans keeps an import that is in progress', async () => {
     const { store, sourceUri } = await createStore();
 
     await store.importFile('video', sourceUri, {
-      onProgress: () => store.deleteOrphans(new Set()),
+      onProgress: () => void store.deleteOrphans(new Set()),
     });
-    store.deleteOrphans(new Set());
+    await store.deleteOrphans(new Set());
 
     expect(hashBytes(await store.readBytes('video'))).toBe(hashBytes(THREE_CHUNK_PLAINTEXT));
   });

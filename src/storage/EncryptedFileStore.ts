@@ -11,6 +11,12 @@ export { UnreadableFileError };
 const NAME_PATTERN = /^[a-z0-9][\w.-]*$/i;
 /** No valid name starts with this prefix. */
 const PARTIAL_PREFIX = '_';
+/** Deleting is synchronous, and a restore orphans every file of the replaced case. */
+const DELETION_BATCH_FILES = 20;
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
 
 export function getEncryptedDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.documentDirectory}evidence/`;
@@ -30,6 +36,10 @@ export class EncryptedFileStore {
     private readonly key: CipherKey,
   ) {
     this.directoryUri = getEncryptedDirectory(services.fileSystem);
+  }
+
+  exists(name: string): boolean {
+    return this.services.fileSystem.exists(this.getUri(name));
   }
 
   async importFile(name: string, sourceUri: string, options?: TaskOptions): Promise<void> {
@@ -58,7 +68,7 @@ export class EncryptedFileStore {
 
   async writeStream(name: string, readPlaintext: ReadBytes): Promise<void> {
     const { fileSystem, cipher } = this.services;
-    if (fileSystem.exists(this.getUri(name))) throw new Error(`name ${name} is already stored`);
+    if (this.exists(name)) throw new Error(`name ${name} is already stored`);
 
     const partialName = PARTIAL_PREFIX + name;
     const partialUri = this.directoryUri + partialName;
@@ -74,11 +84,9 @@ export class EncryptedFileStore {
   }
 
   async *readChunks(name: string, options?: TaskOptions): AsyncGenerator<Uint8Array, void> {
-    const { fileSystem } = this.services;
-    const uri = this.getUri(name);
-    if (!fileSystem.exists(uri)) throw new UnreadableFileError(`${name} is missing`);
+    if (!this.exists(name)) throw new UnreadableFileError(`${name} is missing`);
 
-    const reader = fileSystem.openReader(uri);
+    const reader = this.services.fileSystem.openReader(this.getUri(name));
     try {
       yield* decryptChunks(this.key, name, createFileSource(reader, options));
     } finally {
@@ -91,20 +99,16 @@ export class EncryptedFileStore {
     this.services.fileSystem.delete(this.getUri(name));
   }
 
-  listNames(): string[] {
-    return this.listEntryNames().filter((name) => NAME_PATTERN.test(name));
-  }
-
   /** Deletes the partial and unreferenced files that an earlier launch left. */
-  deleteOrphans(referencedNames: ReadonlySet<string>): void {
-    for (const name of this.listEntryNames()) {
-      if (referencedNames.has(name) || this.writtenNames.has(name)) continue;
-      this.services.fileSystem.delete(this.directoryUri + encodeURIComponent(name));
+  async deleteOrphans(referencedNames: ReadonlySet<string>): Promise<void> {
+    const { fileSystem } = this.services;
+    const names = await fileSystem.listEntryNames(this.directoryUri);
+    const unreferencedNames = names.filter((name) => !referencedNames.has(name));
+    for (const [index, name] of unreferencedNames.entries()) {
+      if (this.writtenNames.has(name)) continue;
+      fileSystem.delete(this.directoryUri + encodeURIComponent(name));
+      if ((index + 1) % DELETION_BATCH_FILES === 0) await yieldToEventLoop();
     }
-  }
-
-  private listEntryNames(): string[] {
-    return this.services.fileSystem.listDirectory(this.directoryUri).map((entry) => entry.name);
   }
 
   private getUri(name: string): string {

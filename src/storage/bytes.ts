@@ -21,6 +21,10 @@ export function encodeUtf8(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }
 
+export function decodeUtf8(bytes: Uint8Array): string {
+  return new TextDecoder().decode(bytes);
+}
+
 /** Big-endian, like `decodeUint32`. */
 export function encodeUint32(value: number): Uint8Array {
   const bytes = new Uint8Array(UINT32_BYTES);

@@ -85,14 +85,20 @@ export async function shareTemporaryFile(
   }
 }
 
-/** Deletes the plaintext of the app and of every device module. Resolves to false if any is left. */
-export async function deleteAllTemporaryFiles(services: PlatformServices): Promise<boolean> {
-  const { fileSystem, mediaPicker, imageProcessor, sharing } = services;
-  const appFiles = { listTemporaryFiles: () => [getTemporaryDirectory(fileSystem)] };
-  const results = await Promise.all(
-    [appFiles, mediaPicker, imageProcessor, sharing].map((owner) =>
-      deleteListedFiles(fileSystem, owner),
-    ),
-  );
+/** Deletes the plaintext that can be created again. Resolves to false if any is left. */
+export async function deleteDerivedFiles(services: PlatformServices): Promise<boolean> {
+  const { fileSystem, imageProcessor, sharing } = services;
+  const results = [
+    await runCleanup(() => fileSystem.delete(getTemporaryDirectory(fileSystem))),
+    await deleteListedFiles(fileSystem, imageProcessor),
+    await deleteListedFiles(fileSystem, sharing),
+  ];
   return results.every(Boolean);
+}
+
+/** Also deletes the pickers' files, which may include the only copy of a camera photo. */
+export async function deleteAllTemporaryFiles(services: PlatformServices): Promise<boolean> {
+  const areDerivedFilesDeleted = await deleteDerivedFiles(services);
+  const arePickerFilesDeleted = await deleteListedFiles(services.fileSystem, services.mediaPicker);
+  return areDerivedFilesDeleted && arePickerFilesDeleted;
 }

@@ -93,9 +93,9 @@ export async function readArchive<Result>(
 ): Promise<Result> {
   const reader = fileSystem.openReader(uri);
   try {
-    const readFile = createFileSource(reader, options);
-    const key = await deriveArchiveKey(cipher, await readHeader(cipher, readFile), code);
-    const chunks = decryptChunks(key, ARCHIVE_NAME, readFile);
+    const readBackupBytes = createFileSource(reader, options);
+    const key = await deriveArchiveKey(cipher, await readHeader(cipher, readBackupBytes), code);
+    const chunks = decryptChunks(key, ARCHIVE_NAME, readBackupBytes);
     try {
       return await read(new ArchiveReader(createIteratorSource(chunks), reader.sizeBytes));
     } finally {

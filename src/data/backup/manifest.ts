@@ -1,6 +1,7 @@
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/platform/storageServices';
+import { decodeUtf8 } from '@/storage/bytes';
 import { CASE_TABLES, getPortableColumns } from '@/storage/caseTables';
 
 import { getSettings } from '../settings/settingsRepository';
@@ -71,7 +72,7 @@ function parseRows(table: SQLiteTable, tableName: string, rows: unknown): unknow
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(decodeUtf8(bytes));
   } catch (error) {
     throwInvalid('The JSON', error);
   }

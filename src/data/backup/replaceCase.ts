@@ -4,7 +4,7 @@ import type { Database } from '@/platform/storageServices';
 import { CASE_TABLES } from '@/storage/caseTables';
 import { backupState, drafts } from '@/storage/schema';
 
-import { updateSettings } from '../settings/settingsRepository';
+import { initializeSettings, updateSettings } from '../settings/settingsRepository';
 import type { CaseTableName, Manifest } from './manifest';
 
 /** Keeps each statement far below SQLite's limit on bound parameters. */
@@ -21,6 +21,7 @@ function insertRows(db: Database, table: SQLiteTable, rows: Record<string, unkno
 /** Replaces every case row in one transaction. The phone keeps its app lock and language. */
 export function replaceCase(db: Database, manifest: Manifest, recoveryCode: string): void {
   const tableNames = Object.keys(CASE_TABLES) as CaseTableName[];
+  initializeSettings(db);
 
   db.transaction((transaction) => {
     transaction.delete(backupState).run();

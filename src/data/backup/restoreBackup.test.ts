@@ -22,6 +22,7 @@ import { createBytes, hashBytes, interruptEachStep } from '../../../tests/suppor
 import { findCase } from '../case/caseRepository';
 import { listKeyDates } from '../key-dates/keyDatesRepository';
 import { getSettings, updateSettings } from '../settings/settingsRepository';
+import { launchApp } from '../startup/launch';
 import { BackupError } from './BackupError';
 import { createHeader, encodeHeader } from './backupFormat';
 import { getBackupState } from './backupRepository';
@@ -465,7 +466,43 @@ describe('without an open storage', () => {
 
     await restore(phone, backup);
 
-    expect(await readCaseContents(await openCaseStorage(phone.services))).toEqual(backedUpContents);
+    const { storage } = await launchApp(phone.services);
+    expect(await readCaseContents(storage)).toEqual(backedUpContents);
+  });
+
+  test.each(['fail', 'kill'])(
+    'a %s at any step leaves that database or the whole new case',
+    (mode) =>
+      interruptEachStep({
+        mode,
+        arrange: async () => {
+          const { services } = await createPhoneWithoutKeys();
+          const uri = `${services.fileSystem.pickedDirectory}picked.casebackup`;
+          services.fileSystem.writeFile(uri, backup.bytes);
+          return { services, uri, originalFile: services.database.file };
+        },
+        act: async ({ services, uri }) => {
+          await restoreBackup(services, null, { uri, code: backup.code });
+          (await launchApp(services)).storage?.close();
+        },
+        assert: async ({ services, originalFile }) => {
+          if (services.database.file === originalFile) return;
+          const { storage } = await launchApp(services);
+          expect(await readCaseContents(storage)).toEqual(backedUpContents);
+        },
+      }),
+  );
+
+  test('a later launch keeps the changes made since the restore', async () => {
+    const phone = await createPhoneWithoutKeys();
+    await restore(phone, backup);
+    const firstLaunch = await launchApp(phone.services);
+    insertKeyDate(firstLaunch.storage.db, { label: 'Trial', date: '2027-03-01' });
+    firstLaunch.storage.close();
+
+    const { storage } = await launchApp(phone.services);
+
+    expect(listKeyDates(storage.db)).toMatchObject([{ label: 'Hearing' }, { label: 'Trial' }]);
   });
 
   test('keeps that database when the backup is damaged', async () => {

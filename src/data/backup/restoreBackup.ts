@@ -12,10 +12,10 @@ import {
 import { runCleanup, runCleanups } from '@/storage/runCleanup';
 import { StorageError } from '@/storage/StorageError';
 
-import { initializeSettings } from '../settings/settingsRepository';
 import { deleteCalendarEvents, listCalendarEventIds } from '../startup/calendarEvents';
 import { type ArchiveReader, readArchive, type ReaderServices } from './ArchiveReader';
 import { FILE_COLUMNS, type Manifest } from './manifest';
+import { commitPendingRestore, type PendingRestore } from './pendingRestore';
 import { replaceCase } from './replaceCase';
 
 /** Two files, each rounded up to a disk block, and the row with its journal entry. */
@@ -72,14 +72,13 @@ async function stageFiles(
   return { unreadableItemCount };
 }
 
-/** Deletes the database only if it still does not open, and not for a keystore or cipher failure. */
-async function openOrRecreateStorage(services: StorageServices): Promise<CaseStorage> {
+/** Resolves to null when the database is unusable. Rejects for a keystore or cipher failure. */
+async function reopenStorage(services: StorageServices): Promise<CaseStorage | null> {
   try {
     return await openCaseStorage(services);
   } catch (error) {
     if (error instanceof StorageError && error.failure !== 'database_key_missing') throw error;
-    services.database.delete();
-    return openCaseStorage(services);
+    return null;
   }
 }
 
@@ -87,12 +86,16 @@ async function openOrRecreateStorage(services: StorageServices): Promise<CaseSto
 async function commitRows(
   services: StorageServices,
   openStorage: CaseStorage | null,
-  manifest: Manifest,
-  code: string,
+  files: EncryptedFileStore,
+  { manifest, code }: PendingRestore,
 ): Promise<string[]> {
-  const storage = openStorage ?? (await openOrRecreateStorage(services));
+  const storage = openStorage ?? (await reopenStorage(services));
+  if (!storage) {
+    await commitPendingRestore(services.database, files, { manifest, code });
+    return [];
+  }
+
   try {
-    initializeSettings(storage.db);
     const eventIds = listCalendarEventIds(storage.db);
     replaceCase(storage.db, manifest, code);
     return eventIds;
@@ -104,8 +107,8 @@ async function commitRows(
 
 /**
  * Verifies and stores every file, then replaces the rows in one transaction. Until that commit the
- * existing case is untouched. The caller restarts the app, which deletes the replaced files.
- * `openStorage` is null when the existing storage did not open.
+ * existing case is untouched. The caller restarts the app, which completes a pending restore
+ * and deletes the replaced files. `openStorage` is null when the existing storage did not open.
  */
 export async function restoreBackup(
   services: RestoreServices,
@@ -130,7 +133,8 @@ export async function restoreBackup(
     const staged = await readArchive(services, source, stageArchive, options);
     unreadableItemCount = staged.unreadableItemCount;
     throwIfCancelled(options.signal);
-    replacedEventIds = await commitRows(services, openStorage, staged.manifest, source.code);
+    const pendingRestore = { manifest: staged.manifest, code: source.code };
+    replacedEventIds = await commitRows(services, openStorage, files, pendingRestore);
   } catch (error) {
     await runCleanups(stagedNames.map((name) => () => files.delete(name)));
     throw error;

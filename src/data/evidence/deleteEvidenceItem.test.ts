@@ -29,7 +29,7 @@ test('leaves the files of an interrupted deletion to the next launch', async () 
   });
   await deleteEvidenceItem(context.storage, item);
 
-  deleteOrphanedFiles(await openCaseStorage(context.services));
+  await deleteOrphanedFiles(await openCaseStorage(context.services));
 
   expect(context.services.fileSystem.listFiles()).toEqual([]);
 });

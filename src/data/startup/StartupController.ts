@@ -7,7 +7,7 @@ import { deleteAllAndLaunch, launchApp, type LaunchResult } from './launch';
 import { deleteOrphanedFiles } from './orphanedFiles';
 import type { Startup, StartupStatus } from './storageContext';
 
-/** Listing the files takes longer on a large case, so it waits until the first screen is up. */
+/** Orphan cleanup reads every evidence row, so it waits until the first screen is up. */
 const ORPHAN_CLEANUP_DELAY_MS = 500;
 
 export interface StartupState {

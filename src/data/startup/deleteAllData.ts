@@ -1,5 +1,4 @@
 import type { PlatformServices } from '@/platform/PlatformServices';
-import type { FileSystem } from '@/platform/storageServices';
 import { getEncryptedDirectory } from '@/storage/EncryptedFileStore';
 import { DATABASE_KEY_NAME, FILE_KEY_NAME } from '@/storage/keys';
 import { type CaseStorage, openCaseStorage } from '@/storage/openCaseStorage';
@@ -7,34 +6,49 @@ import { runCleanup, runCleanups } from '@/storage/runCleanup';
 import { deleteAllTemporaryFiles } from '@/storage/temporaryFiles';
 
 import { deleteCalendarEvents, listCalendarEventIds } from './calendarEvents';
+import {
+  createMarker,
+  deleteMarker,
+  readMarkerEventIds,
+  writeMarkerEventIds,
+} from './deletionMarker';
 
 export type RemainingData = 'calendar_events' | 'notifications' | 'temporary_files' | 'case_data';
 
-/** An empty file that exists from the first step of a deletion until the case data is gone. */
-function getMarkerUri(fileSystem: FileSystem): string {
-  return `${fileSystem.documentDirectory}deletion-pending`;
+async function readDatabaseEventIds(
+  services: PlatformServices,
+  openStorage: CaseStorage | null,
+): Promise<string[]> {
+  if (!services.database.exists()) return [];
+  const storage = openStorage ?? (await openCaseStorage(services));
+  try {
+    return listCalendarEventIds(storage.db);
+  } finally {
+    if (storage !== openStorage) storage.close();
+  }
 }
 
-export function isDeletionPending(fileSystem: FileSystem): boolean {
-  return fileSystem.exists(getMarkerUri(fileSystem));
+/** Copies the ids into the marker at the first attempt. Resolves to null when they are unreadable. */
+async function loadEventIds(
+  services: PlatformServices,
+  openStorage: CaseStorage | null,
+): Promise<string[] | null> {
+  const markerEventIds = await readMarkerEventIds(services.fileSystem).catch(() => null);
+  if (markerEventIds) return markerEventIds;
+
+  const eventIds = await readDatabaseEventIds(services, openStorage).catch(() => null);
+  if (eventIds) await runCleanup(() => writeMarkerEventIds(services.fileSystem, eventIds));
+  return eventIds;
 }
 
-/** Only the database holds the event ids, so one that does not open yields none. */
+/** Resolves to false if any event is left. */
 async function deleteStoredCalendarEvents(
   services: PlatformServices,
   openStorage: CaseStorage | null,
 ): Promise<boolean> {
-  let eventIds: string[] = [];
-  const isRead = await runCleanup(async () => {
-    if (!services.database.exists()) return;
-    const storage = openStorage ?? (await openCaseStorage(services));
-    try {
-      eventIds = listCalendarEventIds(storage.db);
-    } finally {
-      if (storage !== openStorage) storage.close();
-    }
-  });
-  if (openStorage && !isRead) return false;
+  const eventIds = await loadEventIds(services, openStorage);
+  // Without an open storage, the prompt for starting over has said that events may remain.
+  if (!eventIds) return openStorage === null;
   return deleteCalendarEvents(services.calendar, eventIds);
 }
 
@@ -58,9 +72,8 @@ export async function deleteAllData(
   openStorage: CaseStorage | null,
 ): Promise<RemainingData[]> {
   const { fileSystem, notifications } = services;
-  const markerUri = getMarkerUri(fileSystem);
   // A disk that is too full for the marker must not prevent the deletion.
-  await runCleanup(() => fileSystem.openWriter(markerUri).close());
+  await runCleanup(() => createMarker(fileSystem));
 
   const remainingData: RemainingData[] = [];
   if (!(await deleteStoredCalendarEvents(services, openStorage))) {
@@ -70,7 +83,7 @@ export async function deleteAllData(
   // After the database closes, so that no reminder can be scheduled from it again.
   if (!(await runCleanup(() => notifications.deleteAll()))) remainingData.push('notifications');
   if (!(await deleteAllTemporaryFiles(services))) remainingData.push('temporary_files');
-  if (!isCaseDeleted || !(await runCleanup(() => fileSystem.delete(markerUri)))) {
+  if (!isCaseDeleted || !(await runCleanup(() => deleteMarker(fileSystem)))) {
     remainingData.push('case_data');
   }
   return remainingData;

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { evidenceItems } from '@/storage/schema';
 import { openCaseStorage } from '@/storage/openCaseStorage';
 import { createTemporaryFile } from '@/storage/temporaryFiles';
@@ -6,6 +8,7 @@ import { createCase } from '../../../dev/sample/createCase';
 import { insertKeyDate } from '../../../dev/sample/insertKeyDate';
 import { createStorageServices, interruptEachStep } from '../../../tests/support/storageServices';
 import { findCase } from '../case/caseRepository';
+import { saveDraft } from '../evidence/draftsRepository';
 import { deleteAllAndLaunch, launchApp } from './launch';
 import { StartupController } from './StartupController';
 
@@ -64,13 +67,29 @@ describe('launch', () => {
     expect(services.fileSystem.listFiles(services.fileSystem.cacheDirectory)).toEqual([]);
   });
 
+  test('recovers an interrupted capture after a launch whose storage did not open', async () => {
+    const { services, storage } = await createUsedPhone();
+    saveDraft(storage.db, 'pendingCapture', { category: 'repairs', date: '2027-01-11' });
+    const bytes = readFileSync('tests/fixtures/samples/photo-exif-rotated.jpg');
+    services.mediaPicker.writeImagePickerCopy({ name: 'capture.jpg', bytes });
+    services.keyStore.error = new Error('Locked');
+    await launchApp(services);
+    services.keyStore.error = null;
+
+    const { db } = (await launchApp(services)).storage;
+
+    expect(db.select().from(evidenceItems).all()).toContainEqual(
+      expect.objectContaining({ category: 'repairs', sizeBytes: bytes.length }),
+    );
+  });
+
   test('does not list the encrypted files before it is ready', async () => {
     const { services } = await createUsedPhone();
-    const listDirectory = jest.spyOn(services.fileSystem, 'listDirectory');
+    const listEntryNames = jest.spyOn(services.fileSystem, 'listEntryNames');
 
     await launchApp(services);
 
-    expect(listDirectory).not.toHaveBeenCalledWith(expect.stringContaining('evidence'));
+    expect(listEntryNames).not.toHaveBeenCalled();
   });
 
   test('deletes orphaned and partial files, and keeps referenced ones', async () => {
@@ -140,6 +159,46 @@ describe('delete all', () => {
       status: 'deletion_incomplete',
       remainingData: ['calendar_events'],
     });
+  });
+
+  test('reports the events that revoked access leaves after a kill at any step', () =>
+    interruptEachStep({
+      mode: 'kill',
+      arrange: async () => {
+        const phone = await createUsedPhone();
+        phone.services.calendar.permission = 'denied';
+        return phone;
+      },
+      act: deleteAll,
+      assert: async ({ services }, { stepIndex }) => {
+        if (stepIndex === 0) return;
+        expect((await launchApp(services)).remainingData).toEqual(['calendar_events']);
+      },
+    }));
+
+  test('deletes the events at a second attempt, when the database is already gone', async () => {
+    const phone = await createUsedPhone();
+    const { calendar, keyStore } = phone.services;
+    calendar.permission = 'denied';
+    keyStore.error = new Error('Locked');
+    await deleteAll(phone);
+    calendar.permission = 'granted';
+    keyStore.error = null;
+
+    await launchApp(phone.services);
+
+    expect(calendar.events).toEqual([]);
+  });
+
+  test('deletes the capture that a storage which does not open has kept', async () => {
+    const { services, storage } = await createUsedPhone();
+    storage.close();
+    services.keyStore.items.clear();
+    services.mediaPicker.writeImagePickerCopy({ name: 'capture.jpg', bytes: PLAINTEXT });
+
+    await deleteAllAndLaunch(services, null);
+
+    expect(services.fileSystem.listFiles()).toEqual([]);
   });
 
   test('starts no new case while an old key remains', async () => {

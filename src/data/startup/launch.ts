@@ -1,11 +1,13 @@
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { type CaseStorage, openCaseStorage } from '@/storage/openCaseStorage';
 import { StorageError } from '@/storage/StorageError';
-import { deleteAllTemporaryFiles } from '@/storage/temporaryFiles';
+import { deleteAllTemporaryFiles, deleteDerivedFiles } from '@/storage/temporaryFiles';
 
+import { applyPendingRestore } from '../backup/pendingRestore';
 import { recoverInterruptedCapture } from '../evidence/capture';
 import { initializeSettings } from '../settings/settingsRepository';
-import { deleteAllData, isDeletionPending } from './deleteAllData';
+import { deleteAllData } from './deleteAllData';
+import { isDeletionPending } from './deletionMarker';
 import type { Startup } from './storageContext';
 
 export type LaunchResult = Pick<Startup, 'status' | 'storage' | 'remainingData'>;
@@ -14,6 +16,7 @@ async function openAndInitialize(services: PlatformServices): Promise<LaunchResu
   let storage: CaseStorage | null = null;
   try {
     storage = await openCaseStorage(services);
+    await applyPendingRestore(storage);
     initializeSettings(storage.db);
     return { status: 'ready', storage, remainingData: [] };
   } catch (error) {
@@ -33,12 +36,18 @@ export async function deleteAllAndLaunch(
   return { status: 'deletion_incomplete', storage: null, remainingData };
 }
 
-/** No step reads more than a fixed number of rows or files, whatever the size of the case. */
+/** Unless it resumes a deletion or a restore, its cost does not depend on the size of the case. */
 export async function launchApp(services: PlatformServices): Promise<LaunchResult> {
   if (isDeletionPending(services.fileSystem)) return deleteAllAndLaunch(services, null);
 
   const result = await openAndInitialize(services);
-  if (result.storage) await recoverInterruptedCapture(services, result.storage);
+  if (!result.storage) {
+    // The pickers' files stay, so that a later launch can still recover an interrupted capture.
+    await deleteDerivedFiles(services);
+    return result;
+  }
+
+  await recoverInterruptedCapture(services, result.storage);
   // Ends before any screen mounts, so it cannot delete a file that a screen is using.
   await deleteAllTemporaryFiles(services);
   return result;

@@ -2,7 +2,7 @@ import type { Database } from '@/platform/storageServices';
 import type { CaseStorage } from '@/storage/openCaseStorage';
 import { evidenceItems } from '@/storage/schema';
 
-export function listReferencedFileNames(db: Database): string[] {
+function listReferencedFileNames(db: Database): string[] {
   const { encryptedPath, thumbnailPath } = evidenceItems;
   const rows = db.select({ encryptedPath, thumbnailPath }).from(evidenceItems).all();
   return rows
@@ -10,7 +10,7 @@ export function listReferencedFileNames(db: Database): string[] {
     .filter((name) => name !== null);
 }
 
-/** Synchronous, so no write can fall between the query and the deletions. */
-export function deleteOrphanedFiles({ db, files }: CaseStorage): void {
-  files.deleteOrphans(new Set(listReferencedFileNames(db)));
+/** A row that is inserted after the query is safe, because `files` keeps the names it wrote. */
+export async function deleteOrphanedFiles({ db, files }: CaseStorage): Promise<void> {
+  await files.deleteOrphans(new Set(listReferencedFileNames(db)));
 }

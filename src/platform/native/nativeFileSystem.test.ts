@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { nativeFileSystem } from './nativeFileSystem';
@@ -9,6 +10,7 @@ jest.mock('expo-file-system', () => ({
   FileMode: { ReadOnly: 'r', Truncate: 'wt' },
   Paths: { document: { uri: 'file:///var/Documents/' }, cache: { uri: 'file:///var/Caches/' } },
 }));
+jest.mock('expo-file-system/legacy', () => ({ readDirectoryAsync: jest.fn() }));
 
 const FILE_URI = 'file:///var/Documents/file';
 
@@ -41,6 +43,16 @@ test('lists a missing directory as empty', () => {
   Directory.mockReturnValue({ exists: false });
 
   expect(nativeFileSystem.listDirectory('file:///var/missing/')).toEqual([]);
+});
+
+test.each([
+  [true, ['photo']],
+  [false, []],
+])('lists entry names only when the directory exists (%p)', async (exists, expectedNames) => {
+  Directory.mockReturnValue({ exists });
+  readDirectoryAsync.mockResolvedValue(['photo']);
+
+  expect(await nativeFileSystem.listEntryNames('file:///var/evidence/')).toEqual(expectedNames);
 });
 
 test('deletes a URI with a trailing slash as a directory', () => {

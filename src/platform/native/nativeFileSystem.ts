@@ -1,4 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+// The current API lists only synchronously, and creates a native object for each entry.
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileSystem } from '../storageServices';
 import { hasErrorCode } from './hasErrorCode';
@@ -49,6 +51,8 @@ export const nativeFileSystem: FileSystem = {
       };
     });
   },
+
+  listEntryNames: async (uri) => (new Directory(uri).exists ? readDirectoryAsync(uri) : []),
 
   createDirectory: (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
 

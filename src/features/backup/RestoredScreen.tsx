@@ -6,14 +6,12 @@ import { useEffect } from 'react';
 
 import { enableReminders } from '@/data/key-dates/keyDateCommands';
 import {
+  useHasUpcomingReminder,
   useKeyDateCommand,
-  useKeyDates,
   useNotificationPermission,
 } from '@/data/key-dates/keyDatesHooks';
-import { isReminderUpcoming } from '@/data/key-dates/reminders';
 import { useSettings } from '@/data/settings/settingsHooks';
 import { useI18n } from '@/i18n/useI18n';
-import { useServices } from '@/platform/useServices';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/Card';
@@ -40,13 +38,10 @@ function ReminderPermission() {
 export function RestoredScreen() {
   const { t } = useI18n();
   const router = useRouter();
-  const { clock } = useServices();
   const { appLock } = useSettings();
   const params = useLocalSearchParams<{ unreadableCount?: string; hasRemainingEvents?: string }>();
   const unreadableCount = Number(params.unreadableCount);
-  const hasUpcomingReminder = useKeyDates().some(({ date, reminderLeadDays }) =>
-    isReminderUpcoming(date, reminderLeadDays, clock.getTimeMs()),
-  );
+  const hasUpcomingReminder = useHasUpcomingReminder();
   useAnnouncement(t('backup.restored.title'));
 
   return (

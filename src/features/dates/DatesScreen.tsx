@@ -19,6 +19,7 @@ import { PageTitle } from '@/ui/PageTitle';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { Heading } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import { usePageLimit } from '@/ui/usePageLimit';
 
 import { DateRow } from './DateRow';
 import { ReminderPermissionNotice } from './ReminderPermissionNotice';
@@ -37,13 +38,9 @@ export function DatesScreen() {
   const router = useRouter();
   const today = useToday();
   const [pastLimit, setPastLimit] = useState(RECENT_PAST_DATE_COUNT);
-  const [upcomingLimit, setUpcomingLimit] = useState(FIRST_PAGE_SIZE);
+  const { limit: upcomingLimit, loadNextPage } = usePageLimit(FIRST_PAGE_SIZE);
   const { pastDates, earlierCount } = usePastKeyDates(today, pastLimit);
   const upcomingDates = useUpcomingKeyDates(today, upcomingLimit);
-
-  function loadNextPage() {
-    if (upcomingDates.length === upcomingLimit) setUpcomingLimit(2 * upcomingLimit);
-  }
 
   const items: ListItem[] = [
     ...(pastDates.length > 0 ? [t('dates.past'), ...pastDates] : []),
@@ -88,7 +85,7 @@ export function DatesScreen() {
         data={items}
         extraData={today}
         drawDistance={DRAW_DISTANCE}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(upcomingDates.length)}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
         maintainVisibleContentPosition={{ disabled: true }}

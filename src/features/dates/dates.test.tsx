@@ -59,9 +59,10 @@ test('loads later dates as the list is scrolled', async () => {
   await renderDates({
     keyDates: days.map((day) => ({ label: `Day ${day}`, date: `2027-01-${day}` })),
   });
-  const [firstRow] = await screen.findAllByRole('button', { name: /with clerk/ });
+  await screen.findAllByRole('button', { name: /with clerk/ });
+  const [list] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
 
-  await fireEvent.scroll(firstRow, {
+  await fireEvent.scroll(list, {
     nativeEvent: {
       contentOffset: { x: 0, y: 700 },
       contentSize: { width: 400, height: 1300 },

@@ -13,6 +13,7 @@ import {
   openAddSheet,
   openViewer,
   pauseFileReads,
+  REPAIRS_URL,
 } from '../support/evidenceInteractions';
 import { pressButton, pressDialogButton, typeText } from '../support/interactions';
 import { relaunchApp } from '../support/renderApp';
@@ -159,7 +160,7 @@ test('a photo taken before the process was killed is saved at the next launch', 
   await waitFor(() => expect(cameraSpy).toHaveBeenCalled());
   services.mediaPicker.writeImagePickerCopy(photo);
 
-  await relaunchApp({ services, initialUrl: '/evidence?category=repairs' });
+  await relaunchApp({ services, initialUrl: REPAIRS_URL });
 
   expect(await screen.findByText('Your photo was saved')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();

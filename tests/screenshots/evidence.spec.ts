@@ -17,14 +17,17 @@ async function chooseSamples(page, sourceTitle, names) {
   ).setFiles(names.map((name) => path.join(__dirname, '../fixtures/samples', name)));
 }
 
-/** Returns an `act` that adds one sample and opens it in the viewer. */
-function viewSample(name) {
+/** Returns an `act` that adds one sample, opens it and waits for the text of `textKey`. */
+function viewSample(name, textKey = 'evidence.viewer.share') {
   return async (page, t) => {
     await pressButton(page, t('evidence.addTo.repairs'));
     await chooseSamples(page, t('evidence.sources.library.title'), [name]);
     await page.getByLabel(t('evidence.form.title'), { exact: true }).fill('Sample file');
     await pressButton(page, t('evidence.form.save'));
     await pressButton(page, 'Sample file');
+    await page.getByText(t(textKey)).last().waitFor();
+    const toast = t('evidence.form.saved', { category: t('common.categories.repairs') });
+    await page.getByText(toast).last().waitFor({ state: 'hidden' });
   };
 }
 
@@ -42,6 +45,36 @@ captureScreen('evidence-add-permission-refused', {
   case: 'empty',
   prepare: ({ mediaPicker }) => mediaPicker.enqueue('permission_denied'),
   act: (page, t) => pressButton(page, t('evidence.sources.camera.title')),
+});
+captureScreen('evidence-add-waiting', {
+  path: ADD_PATH,
+  case: 'empty',
+  prepare: ({ mediaPicker }) => {
+    mediaPicker.choosePhotosOrVideos = () => new Promise(() => {});
+  },
+  act: (page, t) => pressButton(page, t('evidence.sources.library.title')),
+});
+captureScreen('evidence-add-video-too-long', {
+  path: ADD_PATH,
+  case: 'empty',
+  act: async (page, t) => {
+    await chooseSamples(page, t('evidence.sources.library.title'), ['video-300s.mp4']);
+    await page.getByText(t('evidence.import.chooseAnother')).waitFor();
+  },
+});
+captureScreen('evidence-import-banner', {
+  path: REPAIRS_PATH,
+  case: 'sample',
+  prepare: ({ fileSystem }) => {
+    fileSystem.getSha256 = () => new Promise(() => {});
+  },
+  act: async (page, t) => {
+    await page.getByRole('button', { name: t('evidence.add'), exact: true }).click();
+    await chooseSamples(page, t('evidence.sources.library.title'), ['photo-exif-rotated.jpg']);
+    await page.getByRole('progressbar').waitFor();
+    await pressButton(page, t('common.close'));
+    await page.getByText(t('evidence.import.showProgress')).waitFor();
+  },
 });
 captureScreen('evidence-add-progress', {
   path: ADD_PATH,
@@ -127,7 +160,20 @@ captureScreen('evidence-tall-screenshot', {
 captureScreen('evidence-pdf-password', {
   path: REPAIRS_PATH,
   case: 'empty',
-  act: viewSample('statement-user-password.pdf'),
+  act: viewSample('statement-user-password.pdf', 'evidence.viewer.problems.encrypted.title'),
+});
+captureScreen('evidence-pdf-damaged', {
+  path: REPAIRS_PATH,
+  case: 'empty',
+  act: async (page, t) => {
+    await pressButton(page, t('evidence.addTo.repairs'));
+    await chooseSamples(page, t('evidence.sources.pdf.title'), ['statement-truncated.pdf']);
+    await pressButton(page, t('common.done'));
+    await pressButton(page, 'statement-truncated');
+    await page
+      .getByRole('heading', { name: t('evidence.viewer.problems.damaged.title') })
+      .waitFor();
+  },
 });
 captureScreen('evidence-missing-key', {
   path: REPAIRS_PATH,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/data/settings/settingsRepository';
 
@@ -7,12 +7,13 @@ import { pressButton } from './interactions';
 import { createServicesWithCase, createTestServices, renderApp } from './renderApp';
 import { createCase } from '../../dev/sample/createCase';
 
+export const REPAIRS_URL = '/evidence?category=repairs';
 const LOCK_TIMEOUT_MS = 5 * 60 * 1000;
 
 /** Launches an empty case with the add sheet open above the Repairs segment. */
 export async function openAddSheet(addData = undefined) {
   const services = await createServicesWithCase({}, addData);
-  await renderApp({ services, initialUrl: '/evidence?category=repairs' });
+  await renderApp({ services, initialUrl: REPAIRS_URL });
   await pressButton('Add repair evidence');
   return services;
 }
@@ -38,7 +39,7 @@ export async function createServicesWithItem(
 
 /** Launches the app and opens the only item under Repairs. */
 export async function openViewer(services) {
-  await renderApp({ services, initialUrl: '/evidence?category=repairs' });
+  await renderApp({ services, initialUrl: REPAIRS_URL });
   await pressButton(/\. (Photo|Video|PDF|Note)\. /);
 }
 
@@ -48,6 +49,11 @@ export async function lockApp({ appState, authenticator, clock }) {
   clock.advanceMs(LOCK_TIMEOUT_MS);
   await act(() => appState.emit('active'));
   await screen.findAllByRole('button', { name: 'Unlock' });
+}
+
+export async function unlockApp({ authenticator }) {
+  authenticator.result = 'success';
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Unlock' }).at(-1));
 }
 
 /** Makes every later file read wait until the returned function is called. */

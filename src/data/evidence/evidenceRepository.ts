@@ -81,9 +81,9 @@ export function insertEvidenceItem(db: Database, item: NewEvidenceItem): Evidenc
 export function updateEvidenceItem(
   db: Database,
   id: string,
-  details: Partial<EvidenceDetails>,
+  changes: Partial<EvidenceDetails & Pick<EvidenceItem, 'thumbnailPath'>>,
 ): void {
-  db.update(evidenceItems).set(details).where(eq(evidenceItems.id, id)).run();
+  db.update(evidenceItems).set(changes).where(eq(evidenceItems.id, id)).run();
 }
 
 export function deleteEvidenceRow(db: Database, id: string): void {

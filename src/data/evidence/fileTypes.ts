@@ -1,7 +1,9 @@
+import type { FileReader } from '@/platform/storageServices';
+
 import { findAscii, readAscii } from './asciiBytes';
 
-/** `detectFileType` needs this many bytes: a PDF header may follow other data. */
-export const SIGNATURE_BYTES = 1024;
+/** A PDF header may follow other data within this many bytes. */
+const SIGNATURE_BYTES = 1024;
 
 const FILE_TYPES = {
   jpeg: { kind: 'photo', mimeType: 'image/jpeg', extension: 'jpg' },
@@ -43,6 +45,10 @@ export function detectFileType(firstBytes: Uint8Array): FileType | null {
   if (signature.startsWith('\x1a\x45\xdf\xa3')) return FILE_TYPES.webm;
   if (signature.startsWith('ftyp', 4)) return getTypeOfBrand(signature.slice(8));
   return findAscii(firstBytes, '%PDF-') === -1 ? null : FILE_TYPES.pdf;
+}
+
+export async function readFileType(reader: FileReader): Promise<FileType | null> {
+  return detectFileType(await reader.read(0, SIGNATURE_BYTES));
 }
 
 export function getFileType(mimeType: string | null): FileType {

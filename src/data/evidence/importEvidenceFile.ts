@@ -6,7 +6,7 @@ import { type TaskOptions, throwIfCancelled } from '@/storage/cancellation';
 import { UnreadableFileError } from '@/storage/EncryptedFileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
 import type { CaseStorage } from '@/storage/openCaseStorage';
-import { runCleanups } from '@/storage/runCleanup';
+import { runCleanup } from '@/storage/runCleanup';
 
 import { createDefaultTitle } from './defaultTitle';
 import {
@@ -16,7 +16,7 @@ import {
   listItemsBySha256,
 } from './evidenceRepository';
 import { inspectFile } from './inspectFile';
-import { renderThumbnail } from './thumbnails';
+import { addThumbnail } from './thumbnails';
 
 export interface ImportContext {
   services: PlatformServices;
@@ -59,9 +59,9 @@ async function findDuplicate(
 }
 
 /**
- * Stores `file` byte for byte. The row is inserted last, so an interruption leaves a whole item or
- * none. The caller deletes `file`. Throws `RejectedFileError`, `NotEnoughSpaceError` or
- * `CancelledError`.
+ * Stores `file` byte for byte. The row follows the encrypted file, so an interruption leaves a
+ * whole item or none. The caller deletes `file`. Throws `RejectedFileError`,
+ * `NotEnoughSpaceError` or `CancelledError`.
  */
 export async function importEvidenceFile(
   { services, storage, t }: ImportContext,
@@ -81,28 +81,29 @@ export async function importEvidenceFile(
 
   const id = cipher.createUuid();
   const encryptedPath = `${id}.original`;
-  const thumbnailPath = `${id}.thumbnail`;
+  await files.importFile(encryptedPath, file.uri, options);
+  let item: EvidenceItem;
   try {
-    await files.importFile(encryptedPath, file.uri, options);
-    const thumbnailBytes = await renderThumbnail(imageProcessor, fileType.kind, file.uri);
-    if (thumbnailBytes) await files.writeBytes(thumbnailPath, thumbnailBytes);
-    const item = insertEvidenceItem(db, {
+    item = insertEvidenceItem(db, {
       ...details,
       id,
       kind: fileType.kind,
       title: details.title ?? createDefaultTitle(db, t, fileType.kind, file.name),
       eventDate: details.eventDate ?? metadata.photoDate,
       encryptedPath,
-      thumbnailPath: thumbnailBytes ? thumbnailPath : null,
       mimeType: fileType.mimeType,
       sizeBytes,
       sha256,
       durationSec: metadata.durationSec,
       addedAt: clock.getTimeMs(),
     });
-    return { status: metadata.isDamaged ? 'saved_damaged' : 'saved', item };
   } catch (error) {
-    await runCleanups([() => files.delete(encryptedPath), () => files.delete(thumbnailPath)]);
+    await runCleanup(() => files.delete(encryptedPath));
     throw error;
   }
+  return {
+    status: metadata.isDamaged ? 'saved_damaged' : 'saved',
+    // Last, because decoding a large photo can exhaust the memory and end the process.
+    item: await addThumbnail(imageProcessor, storage, item, file.uri),
+  };
 }

@@ -1,9 +1,8 @@
 import type { EvidenceCategory } from '@/content/types';
 import type { PickedFile } from '@/platform/mediaServices';
-import type { PlatformServices } from '@/platform/PlatformServices';
 import { CancelledError, type TaskOptions } from '@/storage/cancellation';
 import { assertFreeSpace, NotEnoughSpaceError } from '@/storage/freeSpace';
-import { runCleanup, runCleanups } from '@/storage/runCleanup';
+import { runCleanup } from '@/storage/runCleanup';
 
 import { type ImportContext, type ImportedFile, importEvidenceFile } from './importEvidenceFile';
 import { RejectedFileError, type RejectionReason } from './inspectFile';
@@ -20,19 +19,11 @@ function getImportFailure(error: unknown): ImportFailure {
   return error instanceof CancelledError ? 'cancelled' : 'device_error';
 }
 
-/** Deletes the pickers' plaintext copies. The next launch deletes any that this call cannot. */
-export async function deletePickerFiles({
-  fileSystem,
-  mediaPicker,
-}: PlatformServices): Promise<void> {
-  await runCleanups(mediaPicker.listTemporaryFiles().map((uri) => () => fileSystem.delete(uri)));
-}
-
 function createFailedResult(file: PickedFile, error: unknown): ImportResult {
   return { status: 'failed', failure: getImportFailure(error), fileName: file.name };
 }
 
-/** Returns one result for each of `files`, also after a cancel. `deletePickerFiles` follows it. */
+/** Returns one result for each of `files`, also after a cancel. The caller deletes other copies. */
 export async function importPickedFiles(
   context: ImportContext,
   files: PickedFile[],

@@ -1,13 +1,13 @@
 import type { PickedFile } from '@/platform/mediaServices';
 import type { FileReader, FileSystem } from '@/platform/storageServices';
 
-import { detectFileType, type FileType, SIGNATURE_BYTES } from './fileTypes';
+import { type FileType, readFileType } from './fileTypes';
 import { readPdfCondition } from './pdfCondition';
 import { readPhotoDate } from './photoDate';
-import { readVideoDuration } from './videoDuration';
+import { isVideoTruncated, readVideoDuration } from './videoContainer';
 
 export const MEGABYTE = 1024 * 1024;
-export const MAX_VIDEO_DURATION_SEC = 180;
+const MAX_VIDEO_DURATION_SEC = 180;
 export const MAX_VIDEO_BYTES = 200 * MEGABYTE;
 export const MAX_PDF_BYTES = 50 * MEGABYTE;
 
@@ -49,6 +49,7 @@ export async function readFileWith<Result>(
   }
 }
 
+/** Returns the duration in whole seconds. */
 async function validateVideo(reader: FileReader, file: PickedFile): Promise<number> {
   if (reader.sizeBytes > MAX_VIDEO_BYTES) throw new RejectedFileError('video_too_large');
   const exactDurationSec = Math.max(file.durationSec ?? 0, (await readVideoDuration(reader)) ?? 0);
@@ -64,14 +65,16 @@ export function inspectFile(fileSystem: FileSystem, file: PickedFile): Promise<F
   return readFileWith(fileSystem, file.uri, async (reader) => {
     const { sizeBytes } = reader;
     if (sizeBytes === 0) throw new RejectedFileError('empty');
-    const fileType = detectFileType(await reader.read(0, SIGNATURE_BYTES));
+    const fileType = await readFileType(reader);
     if (!fileType) throw new RejectedFileError('unsupported_type');
 
     switch (fileType.kind) {
       case 'photo':
         return { fileType, sizeBytes, photoDate: await readPhotoDate(reader) };
-      case 'video':
-        return { fileType, sizeBytes, durationSec: await validateVideo(reader, file) };
+      case 'video': {
+        const durationSec = await validateVideo(reader, file);
+        return { fileType, sizeBytes, durationSec, isDamaged: await isVideoTruncated(reader) };
+      }
       case 'pdf':
         if (sizeBytes > MAX_PDF_BYTES) throw new RejectedFileError('pdf_too_large');
         return { fileType, sizeBytes, isDamaged: (await readPdfCondition(reader)) === 'damaged' };

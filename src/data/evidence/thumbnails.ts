@@ -2,8 +2,9 @@ import { fromByteArray } from 'base64-js';
 
 import type { ImageProcessor, ImageSize, JpegOptions } from '@/platform/mediaServices';
 import type { EncryptedFileStore } from '@/storage/EncryptedFileStore';
+import type { CaseStorage } from '@/storage/openCaseStorage';
 
-import type { EvidenceKind } from './evidenceRepository';
+import { type EvidenceItem, updateEvidenceItem } from './evidenceRepository';
 
 /** A tile crops the thumbnail, so its short side decides the sharpness. */
 const SHORT_SIDE_PIXELS = 400;
@@ -20,18 +21,29 @@ function getOutputSize({ width, height }: ImageSize): ImageSize {
 
 const THUMBNAIL_OPTIONS: JpegOptions = { getOutputSize, quality: 0.7 };
 
-/** Resolves to null for a file that this phone cannot decode, which is still kept as evidence. */
-export async function renderThumbnail(
+/**
+ * Stores a thumbnail of the photo or video at `sourceUri` and returns the updated item. After a
+ * failure it returns `item`, which is still evidence and shows an icon.
+ */
+export async function addThumbnail(
   imageProcessor: ImageProcessor,
-  kind: EvidenceKind,
-  uri: string,
-): Promise<Uint8Array | null> {
-  if (kind !== 'photo' && kind !== 'video') return null;
-  const rendering =
-    kind === 'photo'
-      ? imageProcessor.renderJpeg(uri, THUMBNAIL_OPTIONS)
-      : imageProcessor.renderVideoStill(uri, THUMBNAIL_OPTIONS);
-  return (await rendering.catch(() => null))?.bytes ?? null;
+  { db, files }: CaseStorage,
+  item: EvidenceItem,
+  sourceUri: string,
+): Promise<EvidenceItem> {
+  if (item.kind !== 'photo' && item.kind !== 'video') return item;
+  try {
+    const image = await (item.kind === 'photo'
+      ? imageProcessor.renderJpeg(sourceUri, THUMBNAIL_OPTIONS)
+      : imageProcessor.renderVideoStill(sourceUri, THUMBNAIL_OPTIONS));
+    if (!image) return item;
+    const thumbnailPath = `${item.id}.thumbnail`;
+    await files.writeBytes(thumbnailPath, image.bytes);
+    updateEvidenceItem(db, item.id, { thumbnailPath });
+    return { ...item, thumbnailPath };
+  } catch {
+    return item;
+  }
 }
 
 /** Returns a data URI, so that the plaintext never reaches the disk. */

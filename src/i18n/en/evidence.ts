@@ -6,6 +6,7 @@ export const evidence = {
   segmentLabel_one: '{{category}} {{count, number}} item',
   segmentLabel_other: '{{category}} {{count, number}} items',
   add: 'Add',
+  addTitle: 'Add a title',
   addTo: {
     rent: 'Add rent evidence',
     repairs: 'Add repair evidence',
@@ -43,7 +44,6 @@ export const evidence = {
     action: 'Finish your note',
   },
   capture: {
-    saving: 'Saving your photo…',
     pendingTitle: 'Your photo is not saved yet',
     pendingMessage: 'This is the only copy. Try again now so you do not lose it.',
     pendingAction: 'Save your photo',
@@ -52,7 +52,6 @@ export const evidence = {
     discardMessage: 'This is the only copy. You cannot get it back.',
     recoveredTitle: 'Your photo was saved',
     recoveredMessage: 'The app closed while you took a photo. The photo is safe here.',
-    recoveredAction: 'Add a title',
     lostTitle: 'Your last photo was not saved',
     lostMessage: 'The app closed before it could save the photo. Please take it again.',
     lostAction: 'OK',
@@ -67,16 +66,22 @@ export const evidence = {
     camera_denied: 'The camera is off for this app. Turn it on in phone settings.',
     library_denied: 'This app cannot see your photos. Allow it in phone settings.',
     camera_unavailable: 'The camera did not open. You can still choose a photo you already have.',
-    capture_missing: 'The camera gave the app no photo. Please take it again.',
+    capture_missing: 'The app could not find the photo. Please take it again.',
     picker_error: 'That did not open. Nothing was added. Try again.',
   },
   freeSpaceHint: 'Delete some videos or apps you do not need. Then try again.',
   import: {
     progress_one: 'Saving your file…',
     progress_other: 'Saving {{count, number}} files…',
-    stopTitle: 'Stop adding files?',
-    stopMessage: 'Files that are already saved will stay. The rest will not be added.',
-    stopCancel: 'Keep going',
+    waiting: {
+      openingCamera: 'Opening the camera…',
+      savingCapture: 'Saving your photo…',
+      copyingFiles: 'Getting your files…',
+    },
+    keepOpenHint: 'Keep the app open until this is done.',
+    showProgress: 'See progress',
+    problemHint: 'There was a problem with at least one file.',
+    showResults: 'See what happened',
     summary: 'Saved {{savedCount, number}} of {{totalCount, number}}',
     notAdded: 'Not added',
     tapHint: 'Tap a saved file to give it a title.',
@@ -85,6 +90,7 @@ export const evidence = {
     statuses: {
       saved: 'Saved',
       saved_damaged: 'Saved, but this PDF is damaged. Try to get a new copy.',
+      saved_truncated_video: 'Saved, but part of this video is missing. Try to add it again.',
       duplicate: 'You already have this file in {{category}}. It was not added again.',
     },
     failures: {

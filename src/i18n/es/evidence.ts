@@ -8,6 +8,7 @@ export const evidence: typeof english = {
   segmentLabel_one: '{{category}} {{count, number}} prueba',
   segmentLabel_other: '{{category}} {{count, number}} pruebas',
   add: 'Agregar',
+  addTitle: 'Poner un título',
   addTo: {
     rent: 'Agregar prueba de renta',
     repairs: 'Agregar prueba de arreglos',
@@ -45,7 +46,6 @@ export const evidence: typeof english = {
     action: 'Terminar su nota',
   },
   capture: {
-    saving: 'Guardando su foto…',
     pendingTitle: 'Su foto todavía no está guardada',
     pendingMessage: 'Esta es la única copia. Intente de nuevo ahora para no perderla.',
     pendingAction: 'Guardar su foto',
@@ -54,7 +54,6 @@ export const evidence: typeof english = {
     discardMessage: 'Esta es la única copia. No podrá recuperarla.',
     recoveredTitle: 'Su foto se guardó',
     recoveredMessage: 'La app se cerró mientras tomaba una foto. La foto está a salvo aquí.',
-    recoveredAction: 'Poner un título',
     lostTitle: 'Su última foto no se guardó',
     lostMessage: 'La app se cerró antes de guardar la foto. Por favor, tómela otra vez.',
     lostAction: 'Entendido',
@@ -69,17 +68,23 @@ export const evidence: typeof english = {
     camera_denied: 'La cámara está apagada para esta app. Actívela en los ajustes del teléfono.',
     library_denied: 'Esta app no puede ver sus fotos. Dele permiso en los ajustes del teléfono.',
     camera_unavailable: 'La cámara no se abrió. Aún puede elegir una foto que ya tenga.',
-    capture_missing: 'La cámara no entregó ninguna foto. Por favor, tómela otra vez.',
+    capture_missing: 'La app no encontró la foto. Por favor, tómela otra vez.',
     picker_error: 'No se pudo abrir. No se agregó nada. Intente de nuevo.',
   },
   freeSpaceHint: 'Borre videos o apps que no necesite. Luego intente de nuevo.',
   import: {
     progress_one: 'Guardando su archivo…',
     progress_other: 'Guardando {{count, number}} archivos…',
-    stopTitle: '¿Dejar de agregar archivos?',
-    stopMessage: 'Los archivos ya guardados se quedan. Los demás no se agregarán.',
-    stopCancel: 'Seguir',
-    summary: 'Guardados: {{savedCount, number}} de {{totalCount, number}}',
+    waiting: {
+      openingCamera: 'Abriendo la cámara…',
+      savingCapture: 'Guardando su foto…',
+      copyingFiles: 'Buscando sus archivos…',
+    },
+    keepOpenHint: 'Deje la app abierta hasta que termine.',
+    showProgress: 'Ver el avance',
+    problemHint: 'Hubo un problema con al menos un archivo.',
+    showResults: 'Ver qué pasó',
+    summary: 'Guardados: {{savedCount, number}}\u00a0de\u00a0{{totalCount, number}}',
     notAdded: 'No se agregó',
     tapHint: 'Toque un archivo guardado para ponerle título.',
     unnamedFile: 'Archivo {{number}}',
@@ -87,6 +92,8 @@ export const evidence: typeof english = {
     statuses: {
       saved: 'Guardado',
       saved_damaged: 'Se guardó, pero este PDF está dañado. Trate de conseguir otra copia.',
+      saved_truncated_video:
+        'Se guardó, pero falta parte de este video. Trate de agregarlo otra vez.',
       duplicate: 'Ya tiene este archivo en {{category}}. No se agregó otra vez.',
     },
     failures: {

@@ -1,82 +1,75 @@
 import { Redirect } from 'expo-router';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useDraft } from '@/data/evidence/draftHooks';
 import { useI18n } from '@/i18n/useI18n';
-import { ErrorBanner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { useDiscardPrompt } from '@/ui/form/useDiscardPrompt';
+import { Card } from '@/ui/Card';
 import { Sheet } from '@/ui/Sheet';
 import { TaskProgress } from '@/ui/TaskProgress';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useColors } from '@/ui/useColors';
 
 import { useCategoryParam } from '../useCategoryParam';
-import { getResultsTitle, ImportResults } from './ImportResults';
-import { PickFailureBanner, SourceList } from './SourceList';
+import { AddFailureBanner } from './AddFailureBanner';
+import { ImportResults } from './ImportResults';
+import { PendingCaptureActions } from './PendingCaptureActions';
+import { getResultsTitle } from './resultMessages';
+import { SourceList } from './SourceList';
 import { useAddEvidence } from './useAddEvidence';
 
-/** Closing the sheet cancels the import, so it asks first. */
-function ImportProgress(props: { fileCount: number; fraction: number; onCancel: () => void }) {
-  const { t } = useI18n();
-  const { fileCount, ...progress } = props;
-  const prompt = {
-    title: t('evidence.import.stopTitle'),
-    message: t('evidence.import.stopMessage'),
-    confirmLabel: t('common.stop'),
-    cancelLabel: t('evidence.import.stopCancel'),
-  };
-  useDiscardPrompt(true, { prompt });
-  return <TaskProgress label={t('evidence.import.progress', { count: fileCount })} {...progress} />;
+function WaitingCard({ label }: { label: string }) {
+  useAnnouncement(label);
+  return (
+    <Card style={styles.waitingCard}>
+      <ActivityIndicator aria-hidden size="large" color={useColors().primary} />
+      <Text weight="semibold" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
 }
 
 export function AddEvidenceSheet() {
   const { t } = useI18n();
-  const colors = useColors();
   const category = useCategoryParam();
-  const { step, fraction, ...actions } = useAddEvidence(category);
+  const { step, ...actions } = useAddEvidence(category);
+  const hasPendingCapture = useDraft('pendingCapture') !== null;
   const title = t(`evidence.addTo.${category}`);
-  useAnnouncement(step.name === 'savingCapture' ? t('evidence.capture.saving') : undefined);
 
   switch (step.name) {
-    case 'choosing':
+    case 'idle':
+      return (
+        <Sheet title={hasPendingCapture ? t('evidence.capture.pendingTitle') : title}>
+          {step.failure && <AddFailureBanner failure={step.failure} />}
+          {hasPendingCapture ? (
+            <PendingCaptureActions
+              onRetry={actions.retryCapture}
+              onDiscard={actions.discardCapture}
+            />
+          ) : (
+            <SourceList category={category} onChoose={actions.addFromSource} />
+          )}
+        </Sheet>
+      );
+    case 'waiting':
       return (
         <Sheet title={title}>
-          {step.failure && <PickFailureBanner failure={step.failure} />}
-          <SourceList category={category} onChoose={actions.addFrom} />
+          <WaitingCard label={t(`evidence.import.waiting.${step.operation}`)} />
         </Sheet>
       );
     case 'importing':
       return (
         <Sheet title={title}>
-          <ImportProgress
-            fileCount={step.fileCount}
-            fraction={fraction}
-            onCancel={actions.cancelImport}
+          <TaskProgress
+            label={t('evidence.import.progress', { count: step.fileCount })}
+            fraction={step.fraction}
+            onCancel={step.cancel}
           />
-        </Sheet>
-      );
-    case 'savingCapture':
-      return (
-        <Sheet title={t('evidence.capture.saving')}>
-          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-        </Sheet>
-      );
-    case 'captureUnsaved':
-      return (
-        <Sheet title={t('evidence.capture.pendingTitle')}>
-          {step.isOutOfSpace ? (
-            <PickFailureBanner failure="not_enough_space" />
-          ) : (
-            <ErrorBanner message={t('common.saveFailed')} />
-          )}
-          <Text>{t('evidence.capture.pendingMessage')}</Text>
-          <Button label={t('common.tryAgain')} onPress={actions.retryCapture} />
-          <Button
-            label={t('evidence.capture.discard')}
-            variant="danger"
-            onPress={actions.discardCapture}
-          />
+          <Text variant="secondary" color="textSecondary" align="center">
+            {t('evidence.import.keepOpenHint')}
+          </Text>
         </Sheet>
       );
     case 'finished': {
@@ -86,9 +79,13 @@ export function AddEvidenceSheet() {
       }
       return (
         <Sheet title={getResultsTitle(t, step.results)}>
-          <ImportResults results={step.results} onChooseAgain={actions.chooseAgain} />
+          <ImportResults results={step.results} onChooseAgain={actions.clearResults} />
         </Sheet>
       );
     }
   }
 }
+
+const styles = StyleSheet.create({
+  waitingCard: { gap: spacing.lg, paddingVertical: spacing.xxl },
+});

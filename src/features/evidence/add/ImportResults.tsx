@@ -1,23 +1,31 @@
 import { useRouter } from 'expo-router';
-import type { TFunction } from 'i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useEvidenceItem } from '@/data/evidence/evidenceHooks';
+import { useEvidenceItem, useThumbnailUri } from '@/data/evidence/evidenceHooks';
 import type { ImportedFile } from '@/data/evidence/importEvidenceFile';
-import type { ImportFailure, ImportResult } from '@/data/evidence/importPickedFiles';
+import type { ImportResult } from '@/data/evidence/importPickedFiles';
 import { useI18n } from '@/i18n/useI18n';
+import { useServices } from '@/platform/useServices';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/Card';
-import { IconTile } from '@/ui/Icon';
+import { Icon, IconTile } from '@/ui/Icon';
 import { joinSentences } from '@/ui/joinSentences';
-import { ListRow, rowStyles, RowTitle } from '@/ui/ListRow';
+import { rowStyles, RowTitle } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
+import { radius } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useIsLargeText } from '@/ui/useIsLargeText';
+import { useIsLocked } from '@/ui/useIsLocked';
+
+import { getResultMessage, getResultsTitle, isSaved } from './resultMessages';
+
+const PREVIEW_SIZE = 48;
 
 const STATUS_APPEARANCES = {
   saved: { icon: CircleCheck, tone: 'success' },
@@ -25,53 +33,41 @@ const STATUS_APPEARANCES = {
   duplicate: { icon: Copy, tone: 'neutral' },
 } as const;
 
-function getFailureMessage(t: TFunction, failure: ImportFailure): string {
-  if (failure === 'device_error') return t('common.saveFailed');
-  if (failure === 'not_enough_space') {
-    return joinSentences([t('common.notEnoughSpace'), t('evidence.freeSpaceHint')]);
-  }
-  return t(`evidence.import.failures.${failure}`);
-}
-
-function getResultMessage(t: TFunction, result: ImportResult): string {
-  if (result.status === 'failed') return getFailureMessage(t, result.failure);
-  const category = t(`common.categories.${result.item.category}`);
-  return t(`evidence.import.statuses.${result.status}`, { category });
-}
-
-function isSaved({ status }: ImportResult): boolean {
-  return status === 'saved' || status === 'saved_damaged';
-}
-
-export function getResultsTitle(t: TFunction, results: ImportResult[]): string {
-  const savedCount = results.filter(isSaved).length;
-  if (savedCount === 0) return t('evidence.import.notAdded');
-  return t('evidence.import.summary', { savedCount, totalCount: results.length });
-}
-
 function FailedRow({ title, message }: { title: string; message: string }) {
   const isLargeText = useIsLargeText();
   return (
     <View accessible style={rowStyles.row}>
-      {!isLargeText && <IconTile icon={CircleAlert} tone="danger" />}
+      {!isLargeText && <IconTile icon={CircleAlert} tone="danger" size={PREVIEW_SIZE} />}
       <RowTitle title={title} subtitle={message} />
     </View>
   );
 }
 
-function ItemRow({ status, item: importedItem, message }: ImportedFile & { message: string }) {
+/** Only its thumbnail tells "Photo 3" from "Photo 4". A problem shows its icon instead. */
+function ItemPreview({ status, item }: ImportedFile) {
+  const { ImageView } = useServices();
+  const isLocked = useIsLocked();
+  const uri = useThumbnailUri(status === 'saved' && !isLocked ? item : null);
+  if (uri === null) return <IconTile {...STATUS_APPEARANCES[status]} size={PREVIEW_SIZE} />;
+  return <ImageView uri={uri} accessibilityLabel="" contentFit="cover" style={styles.preview} />;
+}
+
+function ItemRow({ status, item, message }: ImportedFile & { message: string }) {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   // The title changes when the tenant returns from the details form.
-  const { id, title } = useEvidenceItem(importedItem.id) ?? importedItem;
+  const { id, title } = useEvidenceItem(item.id) ?? item;
+  const formName = status === 'duplicate' ? 'edit' : 'details';
   return (
-    <ListRow
-      title={title}
-      subtitle={message}
-      {...STATUS_APPEARANCES[status]}
-      onPress={() =>
-        router.navigate(`/evidence/${id}/${status === 'duplicate' ? 'edit' : 'details'}`)
-      }
-    />
+    <Touchable
+      accessibilityLabel={joinSentences([title, message])}
+      onPress={() => router.navigate(`/evidence/${id}/${formName}`)}
+      style={rowStyles.row}
+    >
+      {!isLargeText && <ItemPreview status={status} item={item} />}
+      <RowTitle title={title} subtitle={message} />
+      <Icon icon={ChevronRight} size={20} />
+    </Touchable>
   );
 }
 
@@ -117,3 +113,7 @@ export function ImportResults({ results, onChooseAgain }: ImportResultsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radius.control },
+});

@@ -4,13 +4,11 @@ import Images from 'lucide-react-native/icons/images';
 
 import type { EvidenceCategory } from '@/content/types';
 import { useI18n } from '@/i18n/useI18n';
-import { ErrorBanner } from '@/ui/Banner';
 import { CardList } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
-import { useOpenSettingsAction } from '@/ui/useOpenSettingsAction';
 
 import { kindIcons } from '../kindIcons';
-import type { FileSource, PickFailure } from './useAddEvidence';
+import type { FileSource } from './useAddEvidence';
 
 const SOURCES = [
   { source: 'camera', icon: Camera },
@@ -18,21 +16,6 @@ const SOURCES = [
   { source: 'pdf', icon: kindIcons.pdf },
   { source: 'note', icon: kindIcons.note },
 ] as const;
-
-export function PickFailureBanner({ failure }: { failure: PickFailure }) {
-  const { t } = useI18n();
-  const openSettingsAction = useOpenSettingsAction();
-  if (failure === 'not_enough_space') {
-    return <ErrorBanner title={t('common.notEnoughSpace')} message={t('evidence.freeSpaceHint')} />;
-  }
-  const isDenied = failure === 'camera_denied' || failure === 'library_denied';
-  return (
-    <ErrorBanner
-      message={t(`evidence.pickFailures.${failure}`)}
-      action={isDenied ? openSettingsAction : undefined}
-    />
-  );
-}
 
 interface SourceListProps {
   category: EvidenceCategory;

@@ -1,136 +1,123 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { EvidenceCategory } from '@/content/types';
 import { useDatabaseMutation } from '@/data/databaseHooks';
-import { clearPendingCapture, savePendingCapture, takePhoto } from '@/data/evidence/capture';
-import { useDraft } from '@/data/evidence/draftHooks';
 import {
-  deletePickerFiles,
-  importPickedFiles,
-  type ImportResult,
-} from '@/data/evidence/importPickedFiles';
-import { RejectedFileError } from '@/data/evidence/inspectFile';
+  assertNoPendingCapture,
+  deletePendingCapture,
+  savePendingCapture,
+  takePhoto,
+} from '@/data/evidence/capture';
+import { importPickedFiles } from '@/data/evidence/importPickedFiles';
 import { useStorage } from '@/data/startup/storageContext';
 import { useI18n } from '@/i18n/useI18n';
-import type { PickResult } from '@/platform/mediaServices';
+import type { PickedFile, PickResult } from '@/platform/mediaServices';
 import { useServices } from '@/platform/useServices';
 import { NotEnoughSpaceError } from '@/storage/freeSpace';
-import { useAction } from '@/ui/useAction';
-import { useCancellableTask } from '@/ui/useCancellableTask';
-import { useConfirm } from '@/ui/useConfirm';
+import { deleteListedFiles } from '@/storage/temporaryFiles';
+
+import { type AddFailure, type AddStep, IDLE_STEP, isRunning, useAddStep } from './useAddStep';
 
 export type FileSource = 'camera' | 'library' | 'pdf';
 
-export type PickFailure =
-  | 'camera_denied'
-  | 'library_denied'
-  | 'camera_unavailable'
-  | 'capture_missing'
-  | 'not_enough_space'
-  | 'picker_error';
-
-export type AddStep =
-  | { name: 'choosing'; failure?: PickFailure }
-  | { name: 'importing'; fileCount: number }
-  | { name: 'savingCapture' }
-  | { name: 'captureUnsaved'; isOutOfSpace: boolean }
-  | { name: 'finished'; results: ImportResult[] };
-
-function getPickFailure(source: FileSource, { status }: PickResult): PickFailure | undefined {
-  if (status === 'permission_denied')
-    return source === 'camera' ? 'camera_denied' : 'library_denied';
-  return status === 'camera_unavailable' ? status : undefined;
+function getStepWithoutFiles(source: FileSource, status: PickResult['status']): AddStep {
+  if (status === 'permission_denied') {
+    return { name: 'idle', failure: source === 'camera' ? 'camera_denied' : 'library_denied' };
+  }
+  return status === 'camera_unavailable' ? { name: 'idle', failure: status } : IDLE_STEP;
 }
 
-/** The steps of the add sheet, from opening a picker to the result of each file. */
+function getStepAfterError(error: unknown, failure: AddFailure): AddStep {
+  const isOutOfSpace = error instanceof NotEnoughSpaceError;
+  return { name: 'idle', failure: isOutOfSpace ? 'not_enough_space' : failure };
+}
+
+/** The actions of the add sheet, from opening a picker to the result of each file. */
 export function useAddEvidence(category: EvidenceCategory) {
   const { t } = useI18n();
   const services = useServices();
-  const context = { services, storage: useStorage(), t };
-  const confirm = useConfirm();
-  const { fraction, runTask, cancelTask } = useCancellableTask();
-  const hasPendingCapture = useDraft('pendingCapture') !== null;
-  const [step, setStep] = useState<AddStep>(
-    hasPendingCapture ? { name: 'captureUnsaved', isOutOfSpace: false } : { name: 'choosing' },
+  const storage = useStorage();
+  const context = { services, storage, t };
+  const { step, getStep, setStep } = useAddStep();
+  const runAndRefresh = useDatabaseMutation(['evidence'], (_db, task: () => Promise<AddStep>) =>
+    task(),
   );
-  // A sheet that was closed while it saved the capture has finished.
-  if (step.name === 'captureUnsaved' && !hasPendingCapture) setStep({ name: 'choosing' });
+  const deleteCapture = useDatabaseMutation(['evidence'], () => deletePendingCapture(context));
 
-  // The queue keeps the cleanup of a closed sheet from deleting the files of the next pick.
-  const enqueueTask = useDatabaseMutation(
-    ['evidence'],
-    (_db, task: () => Promise<AddStep>) => task(),
-    {
-      queueName: 'evidenceImport',
-    },
-  );
-  const runStep = useAction(async (task: () => Promise<AddStep>) => {
-    try {
-      setStep(await enqueueTask(task));
-    } catch (error) {
-      const failure = error instanceof NotEnoughSpaceError ? 'not_enough_space' : 'picker_error';
-      setStep({ name: 'choosing', failure });
-    }
+  // An outcome that the sheet has shown is not shown again.
+  const clearOutcome = useEffectEvent(() => {
+    if (!isRunning(getStep())) setStep(IDLE_STEP);
   });
+  useEffect(() => () => clearOutcome(), []);
 
-  async function saveCapture(): Promise<AddStep> {
-    setStep({ name: 'savingCapture' });
-    try {
-      const importedFile = await savePendingCapture(context);
-      return { name: 'finished', results: [{ ...importedFile, fileName: null }] };
-    } catch (error) {
-      if (!(error instanceof RejectedFileError)) {
-        return { name: 'captureUnsaved', isOutOfSpace: error instanceof NotEnoughSpaceError };
-      }
-      await clearPendingCapture(context);
-      return { name: 'choosing', failure: 'capture_missing' };
-    }
+  function startTask(firstStep: AddStep, task: () => Promise<AddStep>) {
+    if (isRunning(getStep())) return;
+    setStep(firstStep);
+    runAndRefresh(task).then(setStep, (error: unknown) =>
+      setStep(getStepAfterError(error, 'picker_error')),
+    );
   }
 
-  async function discardCapture(): Promise<AddStep> {
-    const isConfirmed = await confirm({
-      title: t('evidence.capture.discardTitle'),
-      message: t('evidence.capture.discardMessage'),
-      confirmLabel: t('evidence.capture.discard'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return step;
-    await clearPendingCapture(context);
-    return { name: 'choosing' };
+  async function saveCapture(): Promise<AddStep> {
+    try {
+      const importedFile = await savePendingCapture(context);
+      if (!importedFile) return { name: 'idle', failure: 'capture_missing' };
+      return { name: 'finished', results: [{ ...importedFile, fileName: null }] };
+    } catch (error) {
+      return getStepAfterError(error, 'save_failed');
+    }
   }
 
   async function addCapture(): Promise<AddStep> {
-    const result = await takePhoto(context, category);
-    if (result.status === 'picked') return saveCapture();
-    return { name: 'choosing', failure: getPickFailure('camera', result) };
+    const status = await takePhoto(context, category);
+    if (status !== 'picked') return getStepWithoutFiles('camera', status);
+    setStep({ name: 'waiting', operation: 'savingCapture' });
+    return saveCapture();
+  }
+
+  async function importFiles(files: PickedFile[]): Promise<AddStep> {
+    const controller = new AbortController();
+    const cancel = () => controller.abort();
+    function onProgress(exactFraction: number) {
+      // Whole percents limit an import of any size to 100 renders.
+      const fraction = Math.floor(exactFraction * 100) / 100;
+      setStep({ name: 'importing', fileCount: files.length, fraction, cancel });
+    }
+    onProgress(0);
+    const options = { signal: controller.signal, onProgress };
+    const results = await importPickedFiles(context, files, category, options);
+    return { name: 'finished', results };
   }
 
   async function addChosenFiles(source: 'library' | 'pdf'): Promise<AddStep> {
-    const { mediaPicker } = services;
+    const { fileSystem, mediaPicker } = services;
+    assertNoPendingCapture(storage.db);
     try {
       const result = await (source === 'pdf'
         ? mediaPicker.choosePdfs()
         : mediaPicker.choosePhotosOrVideos());
-      if (result.status !== 'picked')
-        return { name: 'choosing', failure: getPickFailure(source, result) };
-      setStep({ name: 'importing', fileCount: result.files.length });
-      const results = await runTask((options) =>
-        importPickedFiles(context, result.files, category, options),
-      );
-      return { name: 'finished', results };
+      if (result.status !== 'picked') return getStepWithoutFiles(source, result.status);
+      return await importFiles(result.files);
     } finally {
-      await deletePickerFiles(services);
+      await deleteListedFiles(fileSystem, mediaPicker);
     }
+  }
+
+  function addFromSource(source: FileSource) {
+    if (source === 'camera') startTask({ name: 'waiting', operation: 'openingCamera' }, addCapture);
+    else startTask({ name: 'waiting', operation: 'copyingFiles' }, () => addChosenFiles(source));
+  }
+
+  async function discardCapture() {
+    await deleteCapture();
+    setStep(IDLE_STEP);
   }
 
   return {
     step,
-    fraction: fraction ?? 1,
-    cancelImport: cancelTask,
-    addFrom: (source: FileSource) =>
-      runStep(() => (source === 'camera' ? addCapture() : addChosenFiles(source))),
-    retryCapture: () => runStep(saveCapture),
-    discardCapture: () => runStep(discardCapture),
-    chooseAgain: () => setStep({ name: 'choosing' }),
+    addFromSource,
+    retryCapture: () => startTask({ name: 'waiting', operation: 'savingCapture' }, saveCapture),
+    discardCapture,
+    clearResults: () => setStep(IDLE_STEP),
   };
 }

@@ -13,7 +13,8 @@ const AUTOSAVE_INTERVAL_MS = 1000;
 
 /**
  * Stores the form's values soon after a change, and at once when the app state changes.
- * The returned function cancels the next write, which would bring back a deleted draft.
+ * The returned function runs `finish`, which deletes the draft, and ends the autosave unless
+ * `finish` rejects. A later write would bring the draft back.
  */
 export function useDraftAutosave(
   key: FormDraftKey,
@@ -25,9 +26,10 @@ export function useDraftAutosave(
   const { db } = useStorage();
   const showToast = useToast();
   const hasChangesRef = useRef(false);
+  const isStoppedRef = useRef(false);
 
   const flushChanges = useEffectEvent(() => {
-    if (!hasChangesRef.current) return;
+    if (!hasChangesRef.current || isStoppedRef.current) return;
     hasChangesRef.current = false;
     try {
       if (hasUnsavedWork) saveDraft(db, key, form.getValues());
@@ -54,7 +56,13 @@ export function useDraftAutosave(
     };
   }, [form, appState]);
 
-  return () => {
-    hasChangesRef.current = false;
+  return async (finish: () => Promise<void>) => {
+    isStoppedRef.current = true;
+    try {
+      await finish();
+    } catch (error) {
+      isStoppedRef.current = false;
+      throw error;
+    }
   };
 }

@@ -33,8 +33,7 @@ export function useEvidenceForm(item: EvidenceItem | null, initialValues: Eviden
     defaultValues: restoredDraft ?? initialValues,
     hasUnsavedWork: hasRestoredDraft,
     save: async (values) => {
-      cancelAutosave();
-      await saveDetails(convertToDetails(values));
+      await finishDraft(() => saveDetails(convertToDetails(values)));
       return values.category;
     },
     onSaved: (category) => {
@@ -46,18 +45,11 @@ export function useEvidenceForm(item: EvidenceItem | null, initialValues: Eviden
         kind === 'note'
           ? undefined
           : { title: t('common.discard.title'), message: t('evidence.form.discardMessage') },
-      onDiscard: () => {
-        cancelAutosave();
-        return deleteDraft(draftKey);
-      },
+      onDiscard: () => finishDraft(() => deleteDraft(draftKey)),
     },
   });
 
-  const cancelAutosave = useDraftAutosave(
-    draftKey,
-    form,
-    hasRestoredDraft || form.formState.isDirty,
-  );
+  const finishDraft = useDraftAutosave(draftKey, form, hasRestoredDraft || form.formState.isDirty);
 
   return { form, saveState, hasRestoredDraft };
 }

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import { useI18n } from '@/i18n/useI18n';
@@ -29,7 +29,10 @@ export function EvidenceTile({ item }: { item: EvidenceItem }) {
       onPress={() => router.navigate(`/evidence/${item.id}`)}
       style={[useCardStyle(), styles.tile]}
     >
-      <Thumbnail item={item} style={styles.thumbnail} />
+      {/* TalkBack would stop on the image and repeat the tile's title. */}
+      <View aria-hidden>
+        <Thumbnail item={item} style={styles.thumbnail} />
+      </View>
       <Column style={styles.caption}>
         <Text variant="secondary" weight="semibold" numberOfLines={3}>
           {item.title}

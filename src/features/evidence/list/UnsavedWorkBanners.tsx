@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -9,7 +9,9 @@ import { Banner, ErrorBanner } from '@/ui/Banner';
 import { Column } from '@/ui/layout';
 import { useAction } from '@/ui/useAction';
 
+import { useAddStep } from '../add/useAddStep';
 import { kindIcons } from '../kindIcons';
+import { ImportBanner } from './ImportBanner';
 
 function CaptureNoticeBanner({ itemId }: Pick<CaptureNotice, 'itemId'>) {
   const { t } = useI18n();
@@ -36,23 +38,27 @@ function CaptureNoticeBanner({ itemId }: Pick<CaptureNotice, 'itemId'>) {
       isAnnounced
       title={t('evidence.capture.recoveredTitle')}
       message={t('evidence.capture.recoveredMessage')}
-      action={{ label: t('evidence.capture.recoveredAction'), onPress: dismissNotice }}
+      action={{ label: t('evidence.addTitle'), onPress: dismissNotice }}
     />
   );
 }
 
-/** Reports the photo or note that an interruption left unfinished. */
+/** Reports the import, photo or note that an interruption left unfinished. */
 export function UnsavedWorkBanners({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useI18n();
   const router = useRouter();
   const captureNotice = useDraft('captureNotice');
   const pendingCapture = useDraft('pendingCapture');
   const noteDraft = useDraft(getFormDraftKey(null));
-  if (!captureNotice && !pendingCapture && !noteDraft) return null;
+  const { step } = useAddStep();
+  // An open sheet shows the import itself.
+  const hasImport = useIsFocused() && step.name !== 'idle';
+  if (!hasImport && !captureNotice && !pendingCapture && !noteDraft) return null;
   return (
     <Column gap="md" style={style}>
+      {hasImport && <ImportBanner step={step} />}
       {captureNotice && <CaptureNoticeBanner itemId={captureNotice.itemId} />}
-      {pendingCapture && (
+      {pendingCapture && !hasImport && (
         <Banner
           title={t('evidence.capture.pendingTitle')}
           message={t('evidence.capture.pendingMessage')}

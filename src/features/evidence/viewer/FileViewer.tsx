@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { Stack, useIsFocused, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -65,6 +65,8 @@ export function FileViewer({ item, onDelete }: { item: EvidenceItem; onDelete: (
 
   return (
     <Screen title={title} isScrollable={false} footer={toolbar}>
+      {/* From iOS 26, a swipe anywhere closes the screen, also one that pans a zoomed photo. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View
         style={[
           styles.media,

@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -19,15 +19,20 @@ import { useZoomTransform } from './useZoomTransform';
 import { getZoomLayout } from './zoomGeometry';
 
 const BUTTON_ZOOM_FACTOR = 1.75;
-const UNMEASURED_SIZE = { width: 1, height: 1 };
 
 export function ZoomablePhoto({ style, ...imageProps }: MediaViewProps) {
   const { t } = useI18n();
   const { ImageView } = useServices();
-  const [viewport, setViewport] = useState<ImageSize>(UNMEASURED_SIZE);
+  const [viewport, setViewport] = useState<ImageSize>(useWindowDimensions());
   const [imageSize, setImageSize] = useState<ImageSize>();
   const layout = getZoomLayout(viewport, imageSize ?? viewport);
-  const { gesture, animatedStyle, zoomAtCenter, scrollByPages } = useZoomTransform(layout);
+  const { gesture, imageStyle, zoomAtCenter, scrollByPages } = useZoomTransform(layout);
+
+  function updateViewport({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    // A hidden screen measures zero.
+    if (width > 0 && height > 0) setViewport({ width, height });
+  }
 
   const zoomButtons = [
     { name: 'zoomOut', icon: ZoomOut, onPress: () => zoomAtCenter(1 / BUTTON_ZOOM_FACTOR) },
@@ -41,24 +46,13 @@ export function ZoomablePhoto({ style, ...imageProps }: MediaViewProps) {
   return (
     <View style={style}>
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          style={styles.viewport}
-          onLayout={({
-            nativeEvent: {
-              layout: { width, height },
-            },
-          }) => {
-            // A hidden screen measures zero.
-            if (width > 0 && height > 0) setViewport({ width, height });
-          }}
-        >
-          <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+        <View collapsable={false} style={styles.viewport} onLayout={updateViewport}>
+          <Animated.View style={imageStyle}>
             <ImageView
               {...imageProps}
               contentFit="contain"
-              isFullResolution
-              onLoad={setImageSize}
+              // Android decodes again after each resize, and reports a size that is rounded anew.
+              onLoad={(size) => setImageSize((firstSize) => firstSize ?? size)}
               style={StyleSheet.absoluteFill}
             />
           </Animated.View>
@@ -79,6 +73,6 @@ export function ZoomablePhoto({ style, ...imageProps }: MediaViewProps) {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
-  buttons: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  buttons: { alignSelf: 'center', padding: spacing.sm },
 });

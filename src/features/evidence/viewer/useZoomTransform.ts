@@ -10,6 +10,7 @@ import { useAnimatedStyle, useSharedValue, withDecay, withTiming } from 'react-n
 import {
   getInitialTransform,
   getPanLimits,
+  getRenderScale,
   panBy,
   type Point,
   zoomBy,
@@ -25,6 +26,7 @@ const PAGE_FRACTION = 0.8;
 /** Connects pinch, pan, double tap and the zoom buttons to one transform on the UI thread. */
 export function useZoomTransform(layout: ZoomLayout) {
   const { scale: initialScale, y: initialY } = getInitialTransform(layout);
+  const renderScale = getRenderScale(layout);
   const scale = useSharedValue(initialScale);
   const x = useSharedValue(0);
   const y = useSharedValue(initialY);
@@ -93,12 +95,19 @@ export function useZoomTransform(layout: ZoomLayout) {
   });
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: x.get() },
+      { translateY: y.get() },
+      { scale: scale.get() / renderScale },
+    ],
   }));
 
   return {
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    animatedStyle,
+    imageStyle: [
+      { width: layout.viewport.width * renderScale, height: layout.viewport.height * renderScale },
+      animatedStyle,
+    ],
     zoomAtCenter: (factor: number) =>
       animateTransform(zoomBy(layout, getTransform(), factor, CENTER)),
     /** A positive `pageCount` reveals what lies below. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { getInitialTransform, getZoomLayout, panBy, zoomBy } from './zoomGeometry';
+import { getInitialTransform, getRenderScale, getZoomLayout, panBy, zoomBy } from './zoomGeometry';
 
 const VIEWPORT = { width: 390, height: 520 };
 const FITTED = { scale: 1, x: 0, y: 0 };
@@ -9,6 +9,15 @@ test('opens a portrait photo whole', () => {
   expect(getInitialTransform(getZoomLayout(VIEWPORT, { width: 3000, height: 4000 }))).toEqual(
     FITTED,
   );
+});
+
+test('renders a 50-megapixel photo into fewer than 20 million pixels on a dense screen', () => {
+  const pixelRatio = 3;
+  const layout = getZoomLayout(VIEWPORT, { width: 6120, height: 8160 });
+
+  const pixelsPerPoint = getRenderScale(layout) * pixelRatio;
+
+  expect(VIEWPORT.width * VIEWPORT.height * pixelsPerPoint ** 2).toBeLessThan(20_000_000);
 });
 
 test('opens a tall screenshot at full width from its top', () => {

@@ -6,6 +6,9 @@ const MAX_SCALE_OVER_FULL_WIDTH = 5;
 /** An image that fills less of the width than this when fitted, such as a long screenshot. */
 const TALL_IMAGE_WIDTH_FRACTION = 0.4;
 
+/** The zoom, relative to the opening scale, up to which the image has a pixel per screen pixel. */
+const MAX_SHARP_ZOOM = 3;
+
 export interface Point {
   x: number;
   y: number;
@@ -78,4 +81,12 @@ export function zoomBy(
 export function getInitialTransform(layout: ZoomLayout): ZoomTransform {
   const scale = layout.isTall ? layout.fullWidthScale : 1;
   return { scale, x: 0, y: getPanLimits(layout, scale).y };
+}
+
+/**
+ * Returns the size of the image view as a multiple of the viewport. The phone decodes no more pixels
+ * than the view has: a 50-megapixel photo at full resolution exceeds Android's bitmap limit.
+ */
+export function getRenderScale(layout: ZoomLayout): number {
+  return getInitialTransform(layout).scale * MAX_SHARP_ZOOM;
 }

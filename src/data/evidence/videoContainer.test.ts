@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createReader, readSample } from '../../../tests/support/evidenceFiles';
-import { readVideoDuration } from './videoDuration';
+import { isVideoTruncated, readVideoDuration } from './videoContainer';
 
 const SEED = { seed: 20270111 };
 
@@ -73,4 +73,23 @@ test('returns a positive duration or null for a corrupted and truncated file', a
     }),
     { ...SEED, numRuns: 500 },
   );
+});
+
+test('reports a copy that ends at any offset within its media as truncated', async () => {
+  const movie = createBox('moov', createMovieHeader(0, 1000, 5000));
+  const bytes = Buffer.concat([movie, createBox('mdat', Buffer.alloc(500))]);
+  await fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: movie.length, max: bytes.length - 1 }),
+      async (byteCount) => {
+        expect(await isVideoTruncated(createReader(bytes.subarray(0, byteCount)))).toBe(true);
+      },
+    ),
+    SEED,
+  );
+});
+
+test('does not report a complete video with trailing vendor data as truncated', async () => {
+  const bytes = Buffer.concat([readSample('video-5s.mp4').bytes, Buffer.alloc(40, 0xee)]);
+  expect(await isVideoTruncated(createReader(bytes))).toBe(false);
 });

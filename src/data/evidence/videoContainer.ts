@@ -28,7 +28,7 @@ function decodeUnsigned(bytes: Uint8Array): number {
   return bytes.reduce((value, byte) => value * 256 + byte, 0);
 }
 
-/** Returns the content range of the first box of `type` among the boxes in `parent`. */
+/** Returns the content range of the first box of `type` in `parent`, if it is complete. */
 async function findBox(
   reader: FileReader,
   parent: ByteRange,
@@ -55,9 +55,19 @@ async function findBox(
   return null;
 }
 
+function findTopLevelBox(reader: FileReader, type: string): Promise<ByteRange | null> {
+  return findBox(reader, { start: 0, end: reader.sizeBytes }, type);
+}
+
+/** A partial copy that starts with its `moov` box still states the full duration. */
+export async function isVideoTruncated(reader: FileReader): Promise<boolean> {
+  if (!(await findTopLevelBox(reader, 'moov'))) return false;
+  return (await findTopLevelBox(reader, 'mdat')) === null;
+}
+
 /** Returns the duration in seconds, or null when the container does not state one. */
 export async function readVideoDuration(reader: FileReader): Promise<number | null> {
-  const movie = await findBox(reader, { start: 0, end: reader.sizeBytes }, 'moov');
+  const movie = await findTopLevelBox(reader, 'moov');
   // The header of a fragmented file (`mvex`) covers only the samples before its first fragment.
   if (!movie || (await findBox(reader, movie, 'mvex'))) return null;
   const header = await findBox(reader, movie, 'mvhd');

@@ -40,6 +40,8 @@ export function useAddStep() {
     step,
     /** Unlike `step`, reflects a `setStep` before the next render. */
     getStep: () => queryClient.getQueryData<AddStep>(QUERY_KEY) ?? IDLE_STEP,
-    setStep: (nextStep: AddStep) => void queryClient.setQueryData(QUERY_KEY, nextStep),
+    // Unlike `setQueryData`, this adds nothing to a cache that a restart has cleared.
+    setStep: (nextStep: AddStep) =>
+      void queryClient.setQueriesData({ queryKey: QUERY_KEY }, nextStep),
   };
 }

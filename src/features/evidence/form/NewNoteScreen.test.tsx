@@ -57,6 +57,20 @@ test('a note survives a restart', async () => {
   expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('Nobody came.');
 });
 
+test('a note survives a restart that follows a failed save', async () => {
+  const services = await startNote('Nobody came.');
+  jest.spyOn(services.cipher, 'createUuid').mockImplementationOnce(() => {
+    throw new Error('EIO');
+  });
+  await pressButton('Save note');
+  await screen.findByText("Couldn't save, try again");
+  await act(() => services.appState.emit('background'));
+
+  await relaunchApp({ services, initialUrl: '/evidence/note' });
+
+  expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('Nobody came.');
+});
+
 test('a note leaves no draft after it is saved', async () => {
   const services = await startNote('Nobody came.');
   await act(() => services.appState.emit('background'));

@@ -35,20 +35,21 @@ function addSampleDates(db: Database, getDate: (dayOffset: number) => string): v
   });
 }
 
-/** Raises the repair and rent defenses, is unsure of the second question and raises no other. */
+/** The questions that the sample evidence and rent record support, in any state. */
+const RAISED_QUESTION_IDS =
+  /-(ignored-repairs|amount-too-high|rent-overstated|rent-offer-refused|offered-rent)$/;
+
+/** Raises the supported defenses, is unsure of the second question and raises no other. */
 function addSampleAnswers(db: Database, nowMs: number): void {
   const { state } = getCase(db);
   if (state === 'OTHER') return;
   const { questions, defenses } = getStateContent(state, 'en');
   const triggers = defenses.flatMap((defense) => defense.triggers);
-  const raisedQuestions = ['repairs', 'rent'].map((topic) =>
-    questions.find((question) => question.topic === topic),
-  );
   for (const question of questions) {
     const isYesTrigger = triggers.some(
       ({ questionId, answer }) => questionId === question.id && answer === 'yes',
     );
-    const answer = isYesTrigger === raisedQuestions.includes(question) ? 'yes' : 'no';
+    const answer = isYesTrigger === RAISED_QUESTION_IDS.test(question.id) ? 'yes' : 'no';
     saveAnswer(db, question.id, question.order === 2 ? 'unsure' : answer, nowMs);
   }
 }
@@ -66,7 +67,8 @@ export async function createSampleCase(
     landlordName: 'Riverbend Properties LLC',
     courtName: '36th District Court',
     caseNumber: '26-01234-LT',
-    amountClaimedCents: 250_000,
+    // The notice in the sample evidence names the same amount.
+    amountClaimedCents: 125_000,
     receivedOn: getDate(-3),
   };
   services.notifications.permission = 'granted';

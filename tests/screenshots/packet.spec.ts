@@ -12,6 +12,14 @@ function makePacket(prepareServices, textKey) {
   };
 }
 
+/** Makes the packet and waits until its first page is drawn. */
+function previewPacket(prepareServices) {
+  return async (page, t) => {
+    await makePacket(prepareServices, 'packet.preview.share')(page, t);
+    await page.locator('canvas').first().waitFor();
+  };
+}
+
 captureScreen('packet-empty', { path: '/packet', case: 'empty' });
 
 captureScreen('packet-picker', {
@@ -20,6 +28,8 @@ captureScreen('packet-picker', {
   isMain: true,
   isFullHeight: true,
 });
+
+captureScreen('packet-picker-crowded', { path: '/packet', case: 'usual' });
 
 captureScreen('packet-order', { ...ORDER, isMain: true });
 
@@ -54,12 +64,12 @@ captureScreen('packet-review', {
 captureScreen('packet-preview', {
   ...ORDER,
   isMain: true,
-  act: makePacket(() => {}, 'packet.preview.share'),
+  act: previewPacket(() => {}),
 });
 
 captureScreen('packet-volumes', {
   ...ORDER,
-  act: makePacket(() => {
+  act: previewPacket(() => {
     const { imageProcessor } = window.fakeServices;
     const renderJpeg = imageProcessor.renderJpeg.bind(imageProcessor);
     imageProcessor.renderJpeg = async (...parameters) => {
@@ -68,7 +78,7 @@ captureScreen('packet-volumes', {
       bytes.set(image.bytes);
       return { ...image, bytes };
     };
-  }, 'packet.preview.share'),
+  }),
 });
 
 captureScreen('summary', { path: '/summary', case: 'sample', isMain: true });
@@ -78,6 +88,6 @@ captureScreen('summary-preview', {
   case: 'sample',
   async act(page, t) {
     await pressButton(page, t('packet.summary.create'));
-    await page.getByText(t('packet.preview.share')).waitFor();
+    await page.locator('canvas').first().waitFor();
   },
 });

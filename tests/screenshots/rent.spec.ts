@@ -31,3 +31,13 @@ captureScreen('rent-form-receipts', {
     await page.getByRole('button', { name: t('rent.receipt.label') }).click();
   },
 });
+
+captureScreen('rent-form-methods', {
+  ...SAMPLE,
+  path: '/rent/entry',
+  isFullHeight: true,
+  async act(page, t) {
+    await page.getByRole('radio', { name: t('rent.form.kinds.paid') }).click();
+    await page.getByRole('button', { name: t('rent.form.method') }).click();
+  },
+});

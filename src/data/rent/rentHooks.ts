@@ -4,14 +4,26 @@ import { useDatabaseMutation, useDatabaseQuery } from '../databaseHooks';
 import {
   deleteRentEntry,
   findRentEntry,
+  getRentTotals,
   insertRentEntry,
-  listRentEntries,
+  listLatestRentEntries,
   type RentDetails,
+  type RentKind,
   updateRentEntry,
 } from './rentRepository';
 
-export function useRentEntries() {
-  return useDatabaseQuery(['rent', 'list'], listRentEntries);
+export function useLatestRentEntries(limit: number, kinds?: RentKind[]) {
+  return useDatabaseQuery(['rent', 'latest', limit, kinds], (db) =>
+    listLatestRentEntries(db, limit, kinds),
+  );
+}
+
+export function useHasRentEntries(): boolean {
+  return useLatestRentEntries(1).length > 0;
+}
+
+export function useRentTotals() {
+  return useDatabaseQuery(['rent', 'totals'], getRentTotals);
 }
 
 /** Returns null for an `id` of null and for a deleted entry. */

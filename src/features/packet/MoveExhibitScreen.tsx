@@ -1,6 +1,9 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { object, string } from 'yup';
 
+import { useEvidenceItem } from '@/data/evidence/evidenceHooks';
+import { usePacketMutation, useSelectedIds } from '@/data/packet/packetHooks';
+import { moveExhibit } from '@/data/packet/packetRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { SaveButton } from '@/ui/form/SaveButton';
 import { FormTextField } from '@/ui/form/TextField';
@@ -9,33 +12,31 @@ import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
 import { Heading } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
-
-import { moveItem } from './packetDraft';
-import { usePacket } from './usePacket';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 
 /** Moves an exhibit any distance in one step. */
 export function MoveExhibitScreen() {
   const { t } = useI18n();
-  const router = useRouter();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { selectedItems, updateDraft } = usePacket();
-  const item = selectedItems.find((selectedItem) => selectedItem.id === id);
-  const rangeMessage = t('packet.move.range', { max: selectedItems.length });
+  const item = useEvidenceItem(id);
+  const selectedIds = useSelectedIds();
+  const saveMove = usePacketMutation(moveExhibit);
+  const rangeMessage = t('packet.move.range', { max: selectedIds.length });
   const isInRange = (text = '') =>
-    /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= selectedItems.length;
+    /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= selectedIds.length;
 
   const { form, saveState } = useSaveForm({
     schema: object({ number: string().trim().test('range', rangeMessage, isInRange) }),
     defaultValues: { number: '' },
-    save: ({ number }) =>
-      updateDraft(() => ({ orderedIds: moveItem(selectedItems, id, Number(number) - 1) })),
+    save: ({ number }) => saveMove(id, Number(number) - 1),
     onSaved: () => {
       showToast(t('packet.move.saved'));
-      router.back();
+      closeScreen();
     },
   });
-  if (!item) return <NotFoundScreen />;
+  if (!item || !selectedIds.includes(id)) return <NotFoundScreen />;
 
   return (
     <Screen

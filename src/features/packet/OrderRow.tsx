@@ -3,7 +3,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet, View } from 'react-native';
 
+import { useEvidenceItem } from '@/data/evidence/evidenceHooks';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
+import { formatItemDetails } from '@/data/packet/formatItemDetails';
 import { useI18n } from '@/i18n/useI18n';
 import { joinSentences } from '@/ui/joinSentences';
 import { AdaptiveRow, Row } from '@/ui/layout';
@@ -13,7 +15,6 @@ import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useColors } from '@/ui/useColors';
 
-import { formatItemDetails } from './formatItemDetails';
 import { PacketListRow } from './PacketList';
 import { StepButton } from './StepButton';
 
@@ -28,16 +29,19 @@ function ExhibitNumber({ number }: { number: number }) {
 }
 
 interface OrderRowProps {
-  item: EvidenceItem;
+  itemId: string;
   index: number;
   isLast: boolean;
-  onMove: (targetIndex: number) => void;
+  onMove: (item: EvidenceItem, targetIndex: number) => void;
 }
 
-export function OrderRow({ item, index, isLast, onMove }: OrderRowProps) {
+export function OrderRow({ itemId, index, isLast, onMove }: OrderRowProps) {
   const i18n = useI18n();
   const { t } = i18n;
   const router = useRouter();
+  const item = useEvidenceItem(itemId);
+  if (!item) return null;
+
   const { id, title } = item;
   const number = index + 1;
   const details = formatItemDetails(item, i18n);
@@ -61,13 +65,13 @@ export function OrderRow({ item, index, isLast, onMove }: OrderRowProps) {
             accessibilityLabel={t('packet.order.moveUp', { number, title })}
             icon={ArrowUp}
             isDisabled={index === 0}
-            onPress={() => onMove(index - 1)}
+            onPress={() => onMove(item, index - 1)}
           />
           <StepButton
             accessibilityLabel={t('packet.order.moveDown', { number, title })}
             icon={ArrowDown}
             isDisabled={isLast}
-            onPress={() => onMove(index + 1)}
+            onPress={() => onMove(item, index + 1)}
           />
         </Row>
       </AdaptiveRow>

@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCardStyle } from '@/ui/Card';
@@ -8,13 +7,13 @@ import { Column } from '@/ui/layout';
 import { Heading, Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-const PAGE_ROW_COUNT = 50;
+/** For `usePageLimit`. */
+export const FIRST_PAGE_SIZE = 20;
 
 interface PacketListProps<Row> extends Pick<
   FlashListProps<Row>,
-  'renderItem' | 'keyExtractor' | 'ListFooterComponent'
+  'data' | 'renderItem' | 'keyExtractor' | 'onEndReached' | 'ListFooterComponent'
 > {
-  data: Row[];
   heading: string;
   intro: string;
   /** Shown between the introduction and the rows. */
@@ -22,32 +21,17 @@ interface PacketListProps<Row> extends Pick<
 }
 
 /** The list of one step of the packet flow. */
-export function PacketList<Row>({
-  data,
-  heading,
-  intro,
-  children,
-  ...listProps
-}: PacketListProps<Row>) {
-  const isFocused = useIsFocused();
-  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
-  const hasMoreRows = rowLimit < data.length;
+export function PacketList<Row>({ heading, intro, children, ...listProps }: PacketListProps<Row>) {
   return (
     <FlashList
       {...listProps}
-      // A navigator may collapse a covered screen, and FlashList mounts every row of zero height.
-      data={data.slice(0, rowLimit)}
-      onEndReached={() => {
-        if (isFocused && hasMoreRows) setRowLimit(rowLimit + PAGE_ROW_COUNT);
-      }}
-      onEndReachedThreshold={2}
-      ListFooterComponent={hasMoreRows ? null : listProps.ListFooterComponent}
+      onEndReachedThreshold={1}
       // By default the list would scroll to follow a row that moves.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap="md">
-          <Column gap="xs">
+          <Column gap="xs" style={styles.introduction}>
             <Heading variant="title">{heading}</Heading>
             <Text color="textSecondary">{intro}</Text>
           </Column>
@@ -64,5 +48,6 @@ export function PacketListRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, paddingBottom: spacing.xl },
+  introduction: { marginBottom: spacing.xs },
   row: { marginTop: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

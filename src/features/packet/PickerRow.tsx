@@ -6,17 +6,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThumbnailUri } from '@/data/evidence/evidenceHooks';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
+import { formatItemDetails } from '@/data/packet/formatItemDetails';
 import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
 import { Checkbox } from '@/ui/Checkbox';
 import { IconTile } from '@/ui/Icon';
 import { joinSentences } from '@/ui/joinSentences';
+import { Row } from '@/ui/layout';
 import { RowTitle } from '@/ui/ListRow';
 import { radius } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useIsLocked } from '@/ui/useIsLocked';
 
-import { formatItemDetails } from './formatItemDetails';
 import { PacketListRow } from './PacketList';
 
 const THUMBNAIL_SIZE = 48;
@@ -55,8 +56,10 @@ export function PickerRow({ item, isChecked, onChange }: PickerRowProps) {
         isChecked={isChecked}
         onChange={onChange}
       >
-        <RowTitle title={item.title} subtitle={details} />
-        {!isLargeText && <Thumbnail item={item} />}
+        <Row gap="md">
+          <RowTitle title={item.title} subtitle={details} />
+          {!isLargeText && <Thumbnail item={item} />}
+        </Row>
       </Checkbox>
     </PacketListRow>
   );

@@ -1,16 +1,11 @@
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
+import type { PacketOptions } from '@/data/packet/packetDraft';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import type { CaseStorage } from '@/storage/openCaseStorage';
 
 export interface DocumentContext {
   services: Pick<PlatformServices, 'fileSystem' | 'cipher' | 'clock' | 'imageProcessor'>;
   storage: CaseStorage;
-}
-
-export interface PacketOptions {
-  includeNotes: boolean;
-  includeDescriptions: boolean;
-  includeRentRecord: boolean;
 }
 
 export interface PacketRequest extends PacketOptions {

@@ -4,8 +4,9 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { useToday } from '@/data/calendarDate';
 import { useDatabaseQuery } from '@/data/databaseHooks';
-import { useEvidenceItem } from '@/data/evidence/evidenceHooks';
-import { type EvidenceItem, listEvidenceItems } from '@/data/evidence/evidenceRepository';
+import { useEvidenceCounts, useEvidenceItem } from '@/data/evidence/evidenceHooks';
+import { formatItemDetails } from '@/data/packet/formatItemDetails';
+import { listLikelyReceipts } from '@/data/rent/listLikelyReceipts';
 import { useI18n } from '@/i18n/useI18n';
 import { CardList } from '@/ui/Card';
 import { categoryIcons } from '@/ui/categoryIcons';
@@ -19,50 +20,38 @@ import type { RentFormValues } from './rentForm';
 
 const MAX_CHOICE_COUNT = 5;
 
-/** Rent evidence comes first, and within it the items closest to `date`. */
-function findLikelyReceipts(items: EvidenceItem[], date: string, query: string): EvidenceItem[] {
-  const searchText = query.trim().toLowerCase();
-  return items
-    .filter(({ title }) => title.toLowerCase().includes(searchText))
-    .map((item) => ({
-      item,
-      categoryRank: item.category === 'rent' ? 0 : 1,
-      distanceMs: Math.abs(
-        (item.eventDate ? Date.parse(item.eventDate) : item.addedAt) - Date.parse(date),
-      ),
-    }))
-    .sort((a, b) => a.categoryRank - b.categoryRank || a.distanceMs - b.distanceMs)
-    .slice(0, MAX_CHOICE_COUNT)
-    .map(({ item }) => item);
-}
-
 function ReceiptChoices({ date, onChoose }: { date: string; onChoose: (itemId: string) => void }) {
-  const { t, format } = useI18n();
-  const items = useDatabaseQuery(['evidence', 'all'], listEvidenceItems);
-  const [query, setQuery] = useState('');
-  const receipts = findLikelyReceipts(items, date, query);
+  const i18n = useI18n();
+  const { t } = i18n;
+  const itemCount = Object.values(useEvidenceCounts()).reduce((total, count) => total + count);
+  const [searchText, setSearchText] = useState('');
+  const receipts = useDatabaseQuery(['evidence', 'receipts', date, searchText], (db) =>
+    listLikelyReceipts(db, { date, searchText, limit: MAX_CHOICE_COUNT }),
+  );
   return (
     <Column gap="sm">
-      {items.length > MAX_CHOICE_COUNT && (
-        <TextField label={t('rent.receipt.search')} value={query} onChangeText={setQuery} />
+      {itemCount > MAX_CHOICE_COUNT && (
+        <TextField
+          label={t('rent.receipt.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       {receipts.length === 0 && (
         <Text variant="secondary" color="textSecondary">
-          {t(items.length === 0 ? 'rent.receipt.noEvidence' : 'rent.receipt.noMatch')}
+          {t(itemCount === 0 ? 'rent.receipt.noEvidence' : 'rent.receipt.noMatch')}
         </Text>
       )}
       {receipts.length > 0 && (
         <CardList>
-          {receipts.map(({ id, title, kind, category, eventDate }) => (
+          {receipts.map((item) => (
             <ListRow
-              key={id}
-              title={title}
-              subtitle={[t(`evidence.kinds.${kind}`), eventDate && format.date(eventDate)]
-                .filter(Boolean)
-                .join(' · ')}
-              icon={categoryIcons[category]}
-              tone={category}
-              onPress={() => onChoose(id)}
+              key={item.id}
+              title={item.title}
+              subtitle={formatItemDetails(item, i18n)}
+              icon={categoryIcons[item.category]}
+              tone={item.category}
+              onPress={() => onChoose(item.id)}
             />
           ))}
         </CardList>

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
@@ -18,6 +18,7 @@ import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/Toast';
 import { useAction } from '@/ui/useAction';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 import { useConfirm } from '@/ui/useConfirm';
 
 import { MethodField } from './MethodField';
@@ -38,7 +39,7 @@ function RentEntryForm({
   defaultValues: RentFormValues;
 }) {
   const { t } = useI18n();
-  const router = useRouter();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const confirm = useConfirm();
   const saveEntry = useSaveRentEntry(id);
@@ -46,7 +47,7 @@ function RentEntryForm({
 
   function closeForm(message: string) {
     showToast(message);
-    router.back();
+    closeScreen();
   }
 
   const { form, saveState, allowLeaving } = useSaveForm({
@@ -118,12 +119,10 @@ export function RentEntryScreen() {
   // The first value is kept, so that the form stays while it closes after a deletion.
   const [entry] = useState(useRentEntry(id ?? repeatId));
 
-  if (id !== null)
-    return entry ? (
-      <RentEntryForm id={id} defaultValues={convertToRentForm(entry)} />
-    ) : (
-      <NotFoundScreen />
-    );
+  if (id !== null) {
+    if (!entry) return <NotFoundScreen />;
+    return <RentEntryForm id={id} defaultValues={convertToRentForm(entry)} />;
+  }
   const defaultValues = entry
     ? { ...convertToRentForm(entry), date: DateTime.fromISO(date).toISODate(), receiptItemId: null }
     : EMPTY_RENT_FORM;

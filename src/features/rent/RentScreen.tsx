@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 
-import { useRentEntries } from '@/data/rent/rentHooks';
+import { useLatestRentEntries } from '@/data/rent/rentHooks';
 import { RENT_KINDS, type RentEntry } from '@/data/rent/rentRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Button } from '@/ui/Button';
@@ -13,31 +12,31 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { InfoRow } from '@/ui/ListRow';
 import { Screen, screenStyles } from '@/ui/Screen';
+import { usePageLimit } from '@/ui/usePageLimit';
 
 import { rentIcons } from './rentIcons';
 import { RentRow, type RentRowProps } from './RentRow';
 import { RentSuggestionCard } from './RentSuggestionCard';
-import { RentTotals } from './RentTotals';
+import { RentTotalsCard } from './RentTotalsCard';
 
-const PAGE_ROW_COUNT = 50;
+const FIRST_PAGE_SIZE = 20;
 
 const getMonth = (entry: RentEntry | undefined) => entry?.date.slice(0, 'YYYY-MM'.length);
 
-/** Newest first, so that a confirmed suggestion appears right below the totals. */
 function createRows(entries: RentEntry[]): RentRowProps[] {
-  return [...entries].reverse().map((entry, index, sortedEntries) => ({
+  return entries.map((entry, index) => ({
     entry,
-    isFirstOfMonth: getMonth(sortedEntries[index - 1]) !== getMonth(entry),
-    isLastOfMonth: getMonth(sortedEntries[index + 1]) !== getMonth(entry),
+    isFirstOfMonth: getMonth(entries[index - 1]) !== getMonth(entry),
+    isLastOfMonth: getMonth(entries[index + 1]) !== getMonth(entry),
   }));
 }
 
 export function RentScreen() {
   const { t } = useI18n();
   const router = useRouter();
-  const entries = useRentEntries();
-  const isFocused = useIsFocused();
-  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
+  const { limit, loadNextPage } = usePageLimit(FIRST_PAGE_SIZE);
+  // Newest first, so that a confirmed suggestion appears right below the totals.
+  const entries = useLatestRentEntries(limit);
   const openForm = () => router.navigate('/rent/entry');
 
   if (entries.length === 0) {
@@ -74,20 +73,17 @@ export function RentScreen() {
       floatingAction={{ label: t('rent.add'), icon: Plus, onPress: openForm }}
     >
       <FlashList
-        // The limit bounds the rows that mount while a navigator collapses this covered screen.
-        data={createRows(entries).slice(0, rowLimit)}
-        onEndReached={() => {
-          if (isFocused && rowLimit < entries.length) setRowLimit(rowLimit + PAGE_ROW_COUNT);
-        }}
-        onEndReachedThreshold={2}
+        data={createRows(entries)}
+        onEndReached={() => loadNextPage(entries.length)}
+        onEndReachedThreshold={1}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <RentRow {...item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={
           <Column gap="md">
-            <RentSuggestionCard entries={entries} />
-            <RentTotals entries={entries} />
+            <RentSuggestionCard />
+            <RentTotalsCard />
           </Column>
         }
       />

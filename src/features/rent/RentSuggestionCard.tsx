@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/data/calendarDate';
-import { useSaveRentEntry } from '@/data/rent/rentHooks';
-import type { RentEntry } from '@/data/rent/rentRepository';
+import { useLatestRentEntries, useSaveRentEntry } from '@/data/rent/rentHooks';
 import { useI18n } from '@/i18n/useI18n';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
@@ -17,7 +16,12 @@ import { spacing } from '@/ui/tokens';
 import { useAction } from '@/ui/useAction';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
-import { getRentSuggestion, type RentSuggestion, type SkippedDates } from './getRentSuggestion';
+import {
+  getRentSuggestion,
+  HISTORY_ENTRY_COUNT,
+  type RentSuggestion,
+  type SkippedDates,
+} from './getRentSuggestion';
 
 /** The next suggestion appears under the same button, where a double tap would confirm it unread. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -86,7 +90,11 @@ function SuggestionQuestion({
 }
 
 /** Asks about one repeating row at a time. Nothing is stored until the tenant confirms it. */
-export function RentSuggestionCard({ entries }: { entries: RentEntry[] }) {
+export function RentSuggestionCard() {
+  const entries = [
+    ...useLatestRentEntries(HISTORY_ENTRY_COUNT, ['due']),
+    ...useLatestRentEntries(HISTORY_ENTRY_COUNT, ['paid', 'refused']),
+  ].reverse();
   const [skippedDates, setSkippedDates] = useState<SkippedDates>({});
   const suggestion = getRentSuggestion(entries, useToday(), skippedDates);
   if (!suggestion) return null;

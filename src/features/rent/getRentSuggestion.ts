@@ -2,7 +2,10 @@ import { DateTime } from 'luxon';
 
 import type { RentEntry } from '@/data/rent/rentRepository';
 
-export type RepeatingKind = 'due' | 'paid';
+/** A suggestion depends on this many of the latest entries due, and as many of the others. */
+export const HISTORY_ENTRY_COUNT = 2;
+
+type RepeatingKind = 'due' | 'paid';
 
 export interface RentSuggestion {
   kind: RepeatingKind;
@@ -38,7 +41,7 @@ function suggestRepeat(
   return { kind, date: monthEnd.set({ day }).toFormat('yyyy-MM-dd'), source };
 }
 
-/** Returns the earliest monthly repeat up to `today`. `entries` are oldest first. */
+/** Returns the earliest monthly repeat up to `today`. Each series in `entries` is oldest first. */
 export function getRentSuggestion(
   entries: RentEntry[],
   today: string,

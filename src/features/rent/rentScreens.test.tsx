@@ -69,6 +69,14 @@ test('shows the totals beside the amount claimed', async () => {
   expect(screen.getByLabelText('Your landlord claims: $2,500.00')).toBeOnTheScreen();
 });
 
+test('totals the entries beyond the first page', async () => {
+  await openRentRecord((storage) => {
+    for (let index = 0; index < 100; index++) addRentEntry(storage, { amountCents: 100 });
+  });
+
+  expect(await screen.findByLabelText('Rent due: $100.00')).toBeOnTheScreen();
+});
+
 test('drops the method when a payment is changed to rent due', async () => {
   await openRentRecord((storage) => addRentEntry(storage, { kind: 'paid', method: 'cash' }));
 

@@ -3,8 +3,9 @@ export const packet = {
   noDate: 'No date',
   empty: {
     title: 'Add evidence first',
-    message:
-      'An exhibit is a paper or photo that you show the judge. Save your evidence, and the app will number it and get it ready to print.',
+    save: 'Save your photos and papers',
+    pick: 'Pick them and put them in order',
+    print: 'Print numbered pages for court',
     action: 'Go to Evidence',
   },
   picker: {

@@ -5,8 +5,9 @@ export const packet: typeof english = {
   noDate: 'Sin fecha',
   empty: {
     title: 'Primero agregue pruebas',
-    message:
-      'Una prueba (exhibit) es un papel o una foto que le muestra al juez. Guarde sus pruebas y la app las numera y las deja listas para imprimir.',
+    save: 'Guarde sus fotos y papeles',
+    pick: 'Elíjalos y póngalos en orden',
+    print: 'Imprima páginas numeradas para la corte',
     action: 'Ir a Pruebas',
   },
   picker: {

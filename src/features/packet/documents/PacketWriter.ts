@@ -1,4 +1,4 @@
-import { runCleanups } from '@/storage/runCleanup';
+import { runCleanup } from '@/storage/runCleanup';
 import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';
 
 import type { DocumentContext, Volume } from '../documentTypes';
@@ -55,14 +55,8 @@ export class PacketWriter {
   }
 
   async deleteFiles(): Promise<void> {
-    await runCleanups([
-      ...this.volumes.map(
-        ({ writer }) =>
-          () =>
-            writer.close(),
-      ),
-      ...this.uris.map((uri) => () => deleteTemporaryFile(this.services, uri)),
-    ]);
+    for (const { writer } of this.volumes) await runCleanup(() => writer.close());
+    for (const uri of this.uris) await runCleanup(() => deleteTemporaryFile(this.services, uri));
   }
 
   private openVolume(): OpenVolume {

@@ -1,10 +1,6 @@
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
-import { getFileType } from '@/data/evidence/fileTypes';
-import type { JpegImage } from '@/platform/mediaServices';
 import type { TaskOptions } from '@/storage/cancellation';
 import { UnreadableFileError } from '@/storage/EncryptedFileStore';
-import { assertFreeSpace } from '@/storage/freeSpace';
-import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';
 
 import type { DocumentContext, ItemProblem } from '../documentTypes';
 import type { Checkpoint } from '../pdf/Checkpoint';
@@ -12,9 +8,11 @@ import { createImageGraphic } from '../pdf/createImageGraphic';
 import type { PageFlow } from '../pdf/PageFlow';
 import { importPdf } from '../pdfImport/importPdf';
 import { PdfImportError } from '../pdfImport/PdfImportError';
-import { addFittedGraphic, addPhoto, PRINT_JPEG_OPTIONS } from './addGraphic';
+import { addFittedGraphic, addPhoto } from './addGraphic';
 import { english, formatCount, formatEventDate, textStyles } from './documentStyle';
 import { createExhibit, type Exhibit } from './Exhibit';
+import { getEncryptedPath } from './getEncryptedPath';
+import type { ImageRenderer } from './ImageRenderer';
 
 const PARAGRAPH_GAP = 10;
 
@@ -25,35 +23,13 @@ const SLIP_SHEET_REASONS = {
 
 export interface ExhibitTask extends DocumentContext, TaskOptions {
   checkpoint: Checkpoint;
+  imageRenderer: ImageRenderer;
 }
 
 /** A slip sheet has both an `exhibit` and a `problem`. */
 export interface ExhibitResult {
   exhibit?: Exhibit;
   problem?: ItemProblem['reason'];
-}
-
-function getEncryptedPath({ id, encryptedPath }: EvidenceItem): string {
-  if (encryptedPath === null) throw new UnreadableFileError(`Item ${id} has no encryptedPath`);
-  return encryptedPath;
-}
-
-/** Resolves to null when the device cannot decode the file. The plaintext is deleted either way. */
-async function renderImage(task: ExhibitTask, item: EvidenceItem): Promise<JpegImage | null> {
-  const { services, storage } = task;
-  const { fileSystem, imageProcessor } = services;
-  assertFreeSpace(fileSystem, item.sizeBytes ?? 0);
-  const uri = createTemporaryFile(services, item.id, getFileType(item.mimeType).extension);
-  try {
-    await storage.files.exportFile(getEncryptedPath(item), uri, task);
-    const rendering =
-      item.kind === 'video'
-        ? imageProcessor.renderVideoStill(uri, PRINT_JPEG_OPTIONS)
-        : imageProcessor.renderJpeg(uri, PRINT_JPEG_OPTIONS);
-    return await rendering.catch(() => null);
-  } finally {
-    deleteTemporaryFile(services, uri);
-  }
 }
 
 function formatVideoLength(durationSec: number): string {
@@ -79,7 +55,7 @@ async function addPhotoItem(
   item: EvidenceItem,
   exhibit: Exhibit,
 ): Promise<ExhibitResult> {
-  const image = await renderImage(task, item);
+  const image = await task.imageRenderer.renderImage(item);
   if (!image) return { problem: 'undecodable' };
   addPhoto(exhibit.flow, await createImageGraphic(image.bytes));
   return { exhibit: { ...exhibit, mediaBytes: image.bytes.length } };
@@ -90,7 +66,7 @@ async function addVideoItem(
   item: EvidenceItem,
   exhibit: Exhibit,
 ): Promise<ExhibitResult> {
-  const still = await renderImage(task, item);
+  const still = await task.imageRenderer.renderImage(item, task.onProgress);
   const length = item.durationSec ? ` Length: ${formatVideoLength(item.durationSec)}.` : '';
   const stillNote = still
     ? 'Below is one still picture from it.'

@@ -1,5 +1,12 @@
-import { getRentTotals } from '@/data/rent/getRentTotals';
-import { RENT_KINDS, type RentEntry } from '@/data/rent/rentRepository';
+import { getCase } from '@/data/case/caseRepository';
+import {
+  getRentTotals,
+  listRentEntries,
+  RENT_KINDS,
+  type RentEntry,
+  type RentTotals,
+} from '@/data/rent/rentRepository';
+import type { Database } from '@/platform/storageServices';
 
 import { addTable, type Column, type TableStyle } from '../pdf/addTable';
 import type { PageFlow } from '../pdf/PageFlow';
@@ -26,14 +33,26 @@ const ENTRY_TABLE_STYLE: TableStyle = {
 export const RENT_DISCLAIMER =
   'This is the tenant’s own record. The tenant entered each date and amount.';
 
+export interface RentRecord {
+  /** Oldest first. */
+  entries: RentEntry[];
+  totals: RentTotals;
+  amountClaimedCents: number | null;
+}
+
+/** Returns null while the record has no entry. */
+export function readRentRecord(db: Database): RentRecord | null {
+  const entries = listRentEntries(db);
+  if (entries.length === 0) return null;
+  return { entries, totals: getRentTotals(db), amountClaimedCents: getCase(db).amountClaimedCents };
+}
+
 /** Adds the three totals beside the amount claimed. */
 export function addRentTotals(
   flow: PageFlow,
-  entries: RentEntry[],
-  amountClaimedCents: number | null,
+  { totals, amountClaimedCents }: RentRecord,
   style: TableStyle,
 ): void {
-  const totals = getRentTotals(entries);
   const cells = RENT_KINDS.map((kind) => ({
     heading: t(`rent.kinds.${kind}`),
     cents: totals[kind],
@@ -44,25 +63,20 @@ export function addRentTotals(
   addTable(flow, columns, [cells.map(({ cents }) => format.amount(cents))], style);
 }
 
-function formatDateRange(entries: RentEntry[]): string {
+export function formatDateRange(entries: RentEntry[]): string {
   const dates = [entries[0], entries.at(-1)].flatMap((entry) =>
     entry ? format.date(entry.date) : [],
   );
   return [...new Set(dates)].join(' to ');
 }
 
-interface RentRecord {
-  /** Oldest first. */
-  entries: RentEntry[];
-  amountClaimedCents: number | null;
-  /** Only the items that are in the packet, so that no other receipt is mentioned. */
-  exhibitNumbersByItemId: Map<string | null, number>;
-}
-
+/** `exhibitNumbersByItemId` has only the packet's items, so that no other receipt is mentioned. */
 export function createRentExhibit(
-  { entries, amountClaimedCents, exhibitNumbersByItemId }: RentRecord,
+  record: RentRecord,
   number: number,
+  exhibitNumbersByItemId: Map<string, number>,
 ): Exhibit {
+  const { entries } = record;
   const exhibit = createExhibit({
     number,
     title: 'Rent record',
@@ -74,7 +88,7 @@ export function createRentExhibit(
   flow.addText(RENT_DISCLAIMER, textStyles.body);
   flow.addSpace(16);
   flow.addText('Totals', textStyles.heading);
-  addRentTotals(flow, entries, amountClaimedCents, {
+  addRentTotals(flow, record, {
     ...tableStyles.regular,
     cell: textStyles.heading,
   });
@@ -82,7 +96,8 @@ export function createRentExhibit(
   flow.addText('Entries', textStyles.heading);
 
   const rows = entries.map(({ kind, date, amountCents, method, receiptItemId }) => {
-    const receiptNumber = exhibitNumbersByItemId.get(receiptItemId);
+    const receiptNumber =
+      receiptItemId === null ? undefined : exhibitNumbersByItemId.get(receiptItemId);
     return [
       format.date(date),
       ...RENT_KINDS.map((columnKind) => (columnKind === kind ? format.amount(amountCents) : '')),

@@ -2,7 +2,6 @@ import { getLocalDate } from '@/data/calendarDate';
 import { getCase } from '@/data/case/caseRepository';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import { findHearing } from '@/data/key-dates/keyDatesRepository';
-import { listRentEntries } from '@/data/rent/rentRepository';
 import type { TaskOptions } from '@/storage/cancellation';
 
 import type {
@@ -11,18 +10,20 @@ import type {
   ItemProblem,
   PacketRequest,
 } from '../documentTypes';
-import { listSelectableItems } from '../packetDraft';
 import { createCheckpoint } from '../pdf/Checkpoint';
 import { createEvidenceExhibit, type ExhibitTask } from './createEvidenceExhibit';
-import { createRentExhibit } from './createRentExhibit';
+import { createRentExhibit, readRentRecord } from './createRentExhibit';
+import { ImageRenderer } from './ImageRenderer';
 import { PacketWriter } from './PacketWriter';
 
 /** The share of an item's progress that its decryption takes. */
 const DECRYPTION_SHARE = 0.7;
+/** Bounds the photos that are decrypted at once, including the current one. */
+const PREFETCH_ITEM_COUNT = 4;
 
 /** The landlord sees the packet, so private text is removed before any layout code gets it. */
 function selectPrintedItems(request: PacketRequest): EvidenceItem[] {
-  const items = listSelectableItems(request.items, request);
+  const items = request.items.filter(({ kind }) => request.includeNotes || kind !== 'note');
   return request.includeDescriptions
     ? items
     : items.map((item) => ({ ...item, description: null }));
@@ -38,13 +39,14 @@ async function writePacket(
   const problems: ItemProblem[] = [];
   const missingCharacters = new Set<string>();
   const titlesWithMissingCharacters: string[] = [];
-  const exhibitNumbersByItemId = new Map<string | null, number>();
+  const exhibitNumbersByItemId = new Map<string, number>();
   let nextNumber = 1;
   // The last step writes the rent record, the covers and the indexes.
   const reportProgress = (stepCount: number) => task.onProgress?.(stepCount / (items.length + 1));
 
   for (const [index, item] of items.entries()) {
     await task.checkpoint();
+    task.imageRenderer.prefetchPhotos(items.slice(index, index + PREFETCH_ITEM_COUNT));
     const onProgress = (fraction: number) => reportProgress(index + fraction * DECRYPTION_SHARE);
     const { exhibit, problem } = await createEvidenceExhibit(
       { ...task, onProgress },
@@ -62,19 +64,13 @@ async function writePacket(
     reportProgress(index + 1);
   }
 
-  const caseRow = getCase(db);
-  const entries = request.includeRentRecord ? listRentEntries(db) : [];
-  if (entries.length > 0) {
-    const record = {
-      entries,
-      amountClaimedCents: caseRow.amountClaimedCents,
-      exhibitNumbersByItemId,
-    };
-    await writer.addExhibit(createRentExhibit(record, nextNumber));
+  const rentRecord = request.includeRentRecord ? readRentRecord(db) : null;
+  if (rentRecord) {
+    await writer.addExhibit(createRentExhibit(rentRecord, nextNumber, exhibitNumbersByItemId));
   }
 
   const volumes = await writer.finish({
-    caseRow,
+    caseRow: getCase(db),
     hearing: findHearing(db),
     preparedOn: getLocalDate(task.services.clock.getTimeMs()),
     hasMissingCharacters: missingCharacters.size > 0,
@@ -95,10 +91,16 @@ export async function generatePacket(
 ): Promise<GeneratedDocument> {
   const checkpoint = createCheckpoint(options.signal);
   const writer = new PacketWriter(context.services, checkpoint);
+  const imageRenderer = new ImageRenderer(context, options.signal);
   try {
-    return await writePacket({ ...context, ...options, checkpoint }, writer, request);
+    return await writePacket(
+      { ...context, ...options, checkpoint, imageRenderer },
+      writer,
+      request,
+    );
   } catch (error) {
     await writer.deleteFiles();
+    await imageRenderer.waitUntilIdle();
     throw error;
   }
 }

@@ -4,7 +4,6 @@ import { getLocalDate } from '@/data/calendarDate';
 import { getCase } from '@/data/case/caseRepository';
 import { listEvidenceItems } from '@/data/evidence/evidenceRepository';
 import { listKeyDates } from '@/data/key-dates/keyDatesRepository';
-import { listRentEntries } from '@/data/rent/rentRepository';
 import type { TaskOptions } from '@/storage/cancellation';
 import { runCleanups } from '@/storage/runCleanup';
 import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';
@@ -13,6 +12,7 @@ import type { DocumentContext, GeneratedDocument } from '../documentTypes';
 import { type Checkpoint, createCheckpoint } from '../pdf/Checkpoint';
 import { DocumentWriter, type FinalPage } from '../pdf/DocumentWriter';
 import type { PageFlow } from '../pdf/PageFlow';
+import { readRentRecord } from './createRentExhibit';
 import { drawFooter } from './documentStyle';
 import { layOutSummary, type SummaryData } from './layOutSummary';
 
@@ -28,7 +28,7 @@ function readSummaryData({ services, storage: { db } }: DocumentContext): Summar
     content: caseRow.state === 'OTHER' ? null : getStateContent(caseRow.state, 'en'),
     answers: getAnswers(db),
     keyDates: listKeyDates(db),
-    rentEntries: listRentEntries(db),
+    rentRecord: readRentRecord(db),
     items: listEvidenceItems(db),
     today: getLocalDate(services.clock.getTimeMs()),
   };

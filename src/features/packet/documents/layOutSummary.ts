@@ -4,13 +4,17 @@ import { countAnswers, matchDefenses } from '@/data/answers/matchDefenses';
 import type { Case } from '@/data/case/caseRepository';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
-import type { RentEntry } from '@/data/rent/rentRepository';
 
 import { addTable, type Column } from '../pdf/addTable';
 import { CONTENT_RIGHT, MARGIN, PageFlow } from '../pdf/PageFlow';
 import { collapseWhitespace } from '../pdf/textLayout';
 import { keepFilledRows, listCaseDetails, MISSING_CHARACTER_NOTE } from './caseDetails';
-import { addRentTotals, RENT_DISCLAIMER } from './createRentExhibit';
+import {
+  addRentTotals,
+  formatDateRange,
+  RENT_DISCLAIMER,
+  type RentRecord,
+} from './createRentExhibit';
 import { english, formatCount, formatEventDate, tableStyles, textStyles } from './documentStyle';
 
 const { t, format } = english;
@@ -30,9 +34,9 @@ export interface SummaryData {
   /** Null for an unlisted state. */
   content: StateContent | null;
   answers: AnswersByQuestionId;
-  /** These three lists are oldest first. */
+  rentRecord: RentRecord | null;
+  /** Both lists are oldest first. */
   keyDates: KeyDate[];
-  rentEntries: RentEntry[];
   items: EvidenceItem[];
   today: string;
 }
@@ -153,13 +157,13 @@ function addAnswers(flow: PageFlow, { content, answers }: SummaryData): void {
   addCompactTable(flow, columns, rows);
 }
 
-function addRent(flow: PageFlow, { rentEntries, caseRow }: SummaryData): void {
-  if (rentEntries.length === 0) {
+function addRent(flow: PageFlow, { rentRecord }: SummaryData): void {
+  if (!rentRecord) {
     addHeading(flow, 'Rent totals', 'The tenant has not started a rent record.');
     return;
   }
-  addHeading(flow, 'Rent totals', RENT_DISCLAIMER);
-  addRentTotals(flow, rentEntries, caseRow.amountClaimedCents, tableStyles.compact);
+  addHeading(flow, `Rent totals, ${formatDateRange(rentRecord.entries)}`, RENT_DISCLAIMER);
+  addRentTotals(flow, rentRecord, tableStyles.compact);
 }
 
 /** A list that is too long keeps the most recent dated items. */

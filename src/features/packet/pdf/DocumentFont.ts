@@ -21,6 +21,7 @@ function formatCode(code: number): string {
 export class DocumentFont {
   private readonly fontFile: Uint8Array;
   private readonly metrics: FontMetrics;
+  private readonly unicodeMap: Uint8Array;
 
   constructor(
     readonly name: string,
@@ -28,6 +29,7 @@ export class DocumentFont {
   ) {
     this.fontFile = toByteArray(fontFileBase64);
     this.metrics = readFontMetrics(this.fontFile);
+    this.unicodeMap = encodeUtf8(this.createUnicodeMap());
   }
 
   hasCharacter(character: string): boolean {
@@ -83,15 +85,16 @@ export class DocumentFont {
         BaseFont: this.name,
         Encoding: 'Identity-H',
         DescendantFonts: [context.register(descendantFont)],
-        ToUnicode: context.register(context.stream(encodeUtf8(this.createUnicodeMap()))),
+        ToUnicode: context.register(context.stream(this.unicodeMap)),
       }),
     );
   }
 
   private getGlyph(character: string): Glyph {
     const glyph = this.metrics.glyphsByCharacter.get(character);
-    if (!glyph)
+    if (!glyph) {
       throw new Error(`${this.name} lacks a character that normalizeText did not replace`);
+    }
     return glyph;
   }
 

@@ -8,9 +8,10 @@ import { RowTitle } from '@/ui/ListRow';
 import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useIsLargeText } from '@/ui/useIsLargeText';
+import { usePageLimit } from '@/ui/usePageLimit';
 
 import type { GeneratedDocument } from '../documentTypes';
-import { PacketList, PacketListRow } from '../PacketList';
+import { FIRST_PAGE_SIZE, PacketList, PacketListRow } from '../PacketList';
 
 /** A note in another script has hundreds of distinct characters. */
 const MAX_LISTED_CHARACTERS = 30;
@@ -24,6 +25,7 @@ function formatCharacters(characters: string[]): string {
 export function DocumentReview({ document }: { document: GeneratedDocument }) {
   const { t } = useI18n();
   const isLargeText = useIsLargeText();
+  const { limit, loadNextPage } = usePageLimit(FIRST_PAGE_SIZE);
   const { volumes, problems, missingCharacters, titlesWithMissingCharacters } = document;
   const rows = [
     ...problems,
@@ -35,7 +37,8 @@ export function DocumentReview({ document }: { document: GeneratedDocument }) {
     <PacketList
       heading={t('packet.review.heading')}
       intro={t(volumes.length > 0 ? 'packet.review.intro' : 'packet.review.nothingIncluded')}
-      data={rows}
+      data={rows.slice(0, limit)}
+      onEndReached={() => loadNextPage(rows.length)}
       renderItem={({ item: { title, reason } }) => (
         <PacketListRow>
           <Row accessible gap="md" align="flex-start" style={{ paddingVertical: spacing.sm }}>

@@ -4,7 +4,7 @@ import { useStorage } from '@/data/startup/storageContext';
 import { useServices } from '@/platform/useServices';
 import { CancelledError, type TaskOptions } from '@/storage/cancellation';
 import { NotEnoughSpaceError } from '@/storage/freeSpace';
-import { runCleanups } from '@/storage/runCleanup';
+import { runCleanup } from '@/storage/runCleanup';
 import { deleteTemporaryFile } from '@/storage/temporaryFiles';
 import { useCancellableTask } from '@/ui/useCancellableTask';
 
@@ -47,15 +47,11 @@ export function useGeneratedDocument(generate: GenerateDocument) {
     );
     return () => {
       // The task can also finish after the screen has closed.
-      void pendingDocument.then((document) =>
-        runCleanups(
-          (document?.volumes ?? []).map(
-            ({ uri }) =>
-              () =>
-                deleteTemporaryFile(services, uri),
-          ),
-        ),
-      );
+      void pendingDocument.then(async (document) => {
+        for (const { uri } of document?.volumes ?? []) {
+          await runCleanup(() => deleteTemporaryFile(services, uri));
+        }
+      });
     };
   }, [services, attemptCount]);
 

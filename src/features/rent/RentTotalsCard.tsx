@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useCase } from '@/data/case/caseHooks';
-import { getRentTotals } from '@/data/rent/getRentTotals';
-import { RENT_KINDS, type RentEntry } from '@/data/rent/rentRepository';
+import { useRentTotals } from '@/data/rent/rentHooks';
+import { RENT_KINDS } from '@/data/rent/rentRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Card, Divider } from '@/ui/Card';
 import { Heading, Text } from '@/ui/Text';
@@ -19,10 +19,10 @@ function TotalRow({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function RentTotals({ entries }: { entries: RentEntry[] }) {
+export function RentTotalsCard() {
   const { t, format } = useI18n();
   const { amountClaimedCents } = useCase();
-  const totals = getRentTotals(entries);
+  const totals = useRentTotals();
   return (
     <Card>
       <Heading>{t('rent.totals.title')}</Heading>

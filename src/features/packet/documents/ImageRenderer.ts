@@ -1,0 +1,76 @@
+import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
+import { getFileType } from '@/data/evidence/fileTypes';
+import type { JpegImage } from '@/platform/mediaServices';
+import { type TaskOptions, throwIfCancelled } from '@/storage/cancellation';
+import { assertFreeSpace } from '@/storage/freeSpace';
+import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';
+
+import type { DocumentContext } from '../documentTypes';
+import { PRINT_JPEG_OPTIONS } from './addGraphic';
+import { getEncryptedPath } from './getEncryptedPath';
+
+/** Renders photos and video stills for print, so that decryption, decoding and writing overlap. */
+export class ImageRenderer {
+  private readonly prefetchedImagesById = new Map<string, Promise<JpegImage | null>>();
+  private previousDecoding: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: DocumentContext,
+    private readonly signal: AbortSignal | undefined,
+  ) {}
+
+  /** Starts on the photos among `items`. A video is too large to decrypt ahead of its turn. */
+  prefetchPhotos(items: EvidenceItem[]): void {
+    for (const item of items) {
+      if (item.kind !== 'photo' || this.prefetchedImagesById.has(item.id)) continue;
+      const image = this.decryptAndDecode(item);
+      // Marks a rejection as handled until `renderImage` returns it.
+      void Promise.allSettled([image]);
+      this.prefetchedImagesById.set(item.id, image);
+    }
+  }
+
+  /** Resolves to null when the device cannot decode the file. */
+  renderImage(
+    item: EvidenceItem,
+    onProgress?: TaskOptions['onProgress'],
+  ): Promise<JpegImage | null> {
+    const image = this.prefetchedImagesById.get(item.id) ?? this.decryptAndDecode(item, onProgress);
+    this.prefetchedImagesById.delete(item.id);
+    return image;
+  }
+
+  /** Resolves once the plaintext of every prefetched photo is deleted. */
+  async waitUntilIdle(): Promise<void> {
+    await Promise.allSettled(this.prefetchedImagesById.values());
+  }
+
+  private async decryptAndDecode(
+    item: EvidenceItem,
+    onProgress?: TaskOptions['onProgress'],
+  ): Promise<JpegImage | null> {
+    const { services, storage } = this.context;
+    const { signal } = this;
+    assertFreeSpace(services.fileSystem, item.sizeBytes ?? 0);
+    const uri = createTemporaryFile(services, item.id, getFileType(item.mimeType).extension);
+    try {
+      await storage.files.exportFile(getEncryptedPath(item), uri, { signal, onProgress });
+      // A decoded photo takes about 50 MB, so the device decodes one at a time.
+      const decoding = this.previousDecoding.then(() => this.decodeFile(item, uri));
+      this.previousDecoding = Promise.allSettled([decoding]);
+      return await decoding;
+    } finally {
+      deleteTemporaryFile(services, uri);
+    }
+  }
+
+  private decodeFile({ kind }: EvidenceItem, uri: string): Promise<JpegImage | null> {
+    throwIfCancelled(this.signal);
+    const { imageProcessor } = this.context.services;
+    const image =
+      kind === 'video'
+        ? imageProcessor.renderVideoStill(uri, PRINT_JPEG_OPTIONS)
+        : imageProcessor.renderJpeg(uri, PRINT_JPEG_OPTIONS);
+    return image.catch(() => null);
+  }
+}

@@ -59,7 +59,7 @@ const selectors = {
   },
   caseDetails: {
     summonsChoice: { text: 'Summons or complaint' },
-    receivedDateButton: { label: 'Date you got it: Choose a date' },
+    receivedDateButton: { label: 'Date you got the paper: Choose a date' },
     saveButton: { text: 'Save my case' },
   },
   inlineDatePicker: {

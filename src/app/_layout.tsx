@@ -10,7 +10,7 @@ import { useStartup } from '@/data/startup/storageContext';
 import { LockCover } from '@/features/lock/LockCover';
 import { LockProvider } from '@/features/lock/LockProvider';
 import { StartupProvider } from '@/features/startup/StartupProvider';
-import { LanguageContext } from '@/i18n/useI18n';
+import { LanguageContext, useI18n } from '@/i18n/useI18n';
 import { NavigationTheme } from '@/ui/NavigationTheme';
 import { ToastProvider } from '@/ui/Toast';
 import { useHideSplashScreen } from '@/ui/useHideSplashScreen';
@@ -62,8 +62,10 @@ function CaseAwareStack() {
 }
 
 function SettingsProviders() {
+  // Resolved once here, because reading the phone's language is a synchronous native call.
+  const phoneLanguage = useI18n().language;
   return (
-    <LanguageContext value={useSettings().language}>
+    <LanguageContext value={useSettings().language ?? phoneLanguage}>
       <LockProvider>
         <CaseAwareStack />
       </LockProvider>

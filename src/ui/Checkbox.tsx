@@ -38,13 +38,14 @@ export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps
       <View style={[styles.box, boxStyle]}>
         {isChecked && <Icon icon={Check} color="onPrimary" size={20} />}
       </View>
-      {children ?? <Text weight="semibold">{label}</Text>}
+      <View style={styles.label}>{children ?? <Text weight="semibold">{label}</Text>}</View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
+  label: { flex: 1, justifyContent: 'center' },
   box: {
     width: 28,
     height: 28,

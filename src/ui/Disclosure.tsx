@@ -3,8 +3,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -46,11 +46,7 @@ export function Disclosure({
           size={20}
         />
       </Touchable>
-      {isExpanded && (
-        <Column gap="sm" style={styles.content}>
-          {children}
-        </Column>
-      )}
+      {isExpanded && <FadeInView style={styles.content}>{children}</FadeInView>}
     </View>
   );
 }
@@ -58,5 +54,5 @@ export function Disclosure({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   row: { justifyContent: 'space-between', gap: spacing.md, paddingVertical: 14 },
-  content: { paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useI18n } from '@/i18n/useI18n';
+
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { radius } from './tokens';
 import { useColors } from './useColors';
 
 export function NumberedList({ items }: { items: string[] }) {
+  const { locale } = useI18n();
   const colors = useColors();
   return (
     <Column gap="md">
       {items.map((item, index) => (
-        <Row key={item} accessible gap="md" align="flex-start">
+        <Row key={item} accessible accessibilityLanguage={locale} gap="md" align="flex-start">
           <View style={[styles.number, { backgroundColor: colors.primaryTint }]}>
             <Text variant="label" color="primary">
               {index + 1}

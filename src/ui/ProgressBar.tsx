@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { radius } from './tokens';
 import { useColors } from './useColors';
+
+const TRANSITION_DURATION_MS = 200;
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -11,6 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ fraction, accessibilityLabel }: ProgressBarProps) {
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -22,7 +26,17 @@ export function ProgressBar({ fraction, accessibilityLabel }: ProgressBarProps) 
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.divider }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+      <Animated.View
+        style={[
+          styles.bar,
+          {
+            width: `${percent}%`,
+            backgroundColor: colors.primary,
+            transitionProperty: 'width',
+            transitionDuration: isMotionReduced ? 0 : TRANSITION_DURATION_MS,
+          },
+        ]}
+      />
     </View>
   );
 }

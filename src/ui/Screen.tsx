@@ -1,4 +1,3 @@
-import { Stack, useCanGoBack } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { createContext, type ReactNode, use, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
@@ -10,21 +9,16 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from './Button';
-import { CloseButton } from './CloseButton';
+import { NativeHeader } from './NativeHeader';
 import { ToastOutlet } from './Toast';
 import { CONTROL_MIN_HEIGHT, radius, spacing } from './tokens';
 import { useColors } from './useColors';
 import { useIsLargeText } from './useIsLargeText';
 
-/** Scrolls the enclosing `Screen` to one of its descendants. */
-export const ScrollToViewContext = createContext<((view: ViewInstance) => void) | null>(null);
+type ScrollToView = (view: ViewInstance, topMargin: number) => void;
 
-function NativeHeader({ title }: { title: string }) {
-  const canGoBack = useCanGoBack();
-  return (
-    <Stack.Screen options={canGoBack ? { title } : { title, headerLeft: () => <CloseButton /> }} />
-  );
-}
+/** Scrolls the enclosing `Screen` to one of its descendants. */
+export const ScrollToViewContext = createContext<ScrollToView | null>(null);
 
 interface ScreenProps {
   /** The title of the native header. It stays visible while locked, so it holds no case content. */
@@ -36,6 +30,8 @@ interface ScreenProps {
   floatingAction?: ButtonProps;
   /** False when a child scrolls. A list then takes `screenStyles.listContent`. */
   isScrollable?: boolean;
+  /** A new value mounts `children` again and shows them from the top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -45,6 +41,7 @@ export function Screen({
   footer,
   floatingAction,
   isScrollable = true,
+  contentKey,
   children,
 }: ScreenProps) {
   const colors = useColors();
@@ -56,10 +53,10 @@ export function Screen({
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
 
-  function scrollToView(view: ViewInstance) {
+  function scrollToView(view: ViewInstance, topMargin: number) {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_x, y) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - spacing.xl) }),
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - topMargin) }),
     );
   }
 
@@ -79,6 +76,7 @@ export function Screen({
       <View style={styles.fill}>
         {isScrollable ? (
           <KeyboardAwareScrollView
+            key={contentKey}
             ref={scrollViewRef}
             bottomOffset={footerHeight + spacing.xl}
             keyboardShouldPersistTaps="handled"

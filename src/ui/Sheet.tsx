@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CloseButton } from './CloseButton';
 import { Row } from './layout';
 import { Heading } from './Text';
+import { ToastOutlet } from './Toast';
 import { spacing } from './tokens';
 import { useColors } from './useColors';
 
@@ -12,17 +13,20 @@ import { useColors } from './useColors';
 export function Sheet({ title, children }: { title: string; children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      nestedScrollEnabled
-      style={{ backgroundColor: useColors().surface }}
-      contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}
-    >
-      <Row justify="space-between" gap="sm" style={styles.header}>
-        <Heading variant="title">{title}</Heading>
-        <CloseButton />
-      </Row>
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        nestedScrollEnabled
+        style={{ backgroundColor: useColors().surface }}
+        contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}
+      >
+        <Row justify="space-between" gap="sm" style={styles.header}>
+          <Heading variant="title">{title}</Heading>
+          <CloseButton />
+        </Row>
+        {children}
+      </ScrollView>
+      <ToastOutlet bottom={spacing.lg + insets.bottom} />
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { Pressable, Switch } from 'react-native';
 import { joinSentences } from './joinSentences';
 import { Column } from './layout';
 import { rowStyles, RowTitle } from './ListRow';
+import { PRESSED_OPACITY } from './tokens';
 import { useColors } from './useColors';
 import { useIsLargeText } from './useIsLargeText';
 
@@ -23,7 +24,12 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
         aria-hidden
         tabIndex={-1}
         onPress={() => onChange(!isOn)}
-        style={{ flexDirection: 'row', flexGrow: 1, flexBasis: isLargeText ? '100%' : 0 }}
+        style={({ pressed }) => ({
+          flexDirection: 'row',
+          flexGrow: 1,
+          flexBasis: isLargeText ? '100%' : 0,
+          opacity: pressed ? PRESSED_OPACITY : 1,
+        })}
       >
         <RowTitle title={title} subtitle={subtitle} />
       </Pressable>

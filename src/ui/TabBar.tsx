@@ -1,12 +1,15 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+
+/** iOS has no trait for `tab` or `tablist`. VoiceOver names a tab from its parent's `tabbar`. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export interface Tab {
   routeName: string;
@@ -27,7 +30,7 @@ export function TabBar({
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const tab = tabs.find(({ routeName }) => routeName === route.name);
         if (!tab) throw new Error(`tabs has no entry for route ${route.name}`);

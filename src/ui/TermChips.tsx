@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useI18n } from '@/i18n/useI18n';
 
 import { Banner } from './Banner';
+import { FadeInView } from './FadeInView';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { radius, spacing } from './tokens';
@@ -61,12 +62,14 @@ export function TermChips({ glossary, termIds, topic }: TermChipsProps) {
         })}
       </Row>
       {expandedTerm && (
-        <Banner
-          tone="primary"
-          title={expandedTerm.term}
-          message={expandedTerm.meaning}
-          isAnnounced
-        />
+        <FadeInView key={expandedTerm.id}>
+          <Banner
+            tone="primary"
+            title={expandedTerm.term}
+            message={expandedTerm.meaning}
+            isAnnounced
+          />
+        </FadeInView>
       )}
     </Column>
   );

@@ -1,4 +1,11 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import { useI18n } from '@/i18n/useI18n';
 
 import {
   type ColorName,
@@ -9,7 +16,7 @@ import {
 } from './tokens';
 import { useColors } from './useColors';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
@@ -24,14 +31,19 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const { locale } = useI18n();
   const colors = useColors();
   const { fontSize, lineHeight, maxScale, weight: defaultWeight } = typography[variant];
   const fontFamily = fontFamilies[weight ?? defaultWeight];
+  // Android scales `lineHeight` beyond `maxFontSizeMultiplier`, so the font's own applies there.
+  const usesFontLineHeight = Platform.OS === 'android' && PixelRatio.getFontScale() > maxScale;
   return (
     <NativeText
+      accessibilityLanguage={locale}
       maxFontSizeMultiplier={maxScale}
       style={[
-        { fontSize, lineHeight, fontFamily, color: colors[color], textAlign: align, flexShrink: 1 },
+        { fontSize, fontFamily, color: colors[color], textAlign: align, flexShrink: 1 },
+        !usesFontLineHeight && { lineHeight },
         style,
       ]}
       {...props}

@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useServices } from '@/platform/useServices';
 
+import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, spacing } from './tokens';
@@ -61,15 +61,12 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
   const colors = useColors();
   if (!toast) return null;
   return (
-    <Animated.View
-      entering={FadeIn}
-      style={[styles.toast, { bottom, backgroundColor: colors.text }]}
-    >
+    <FadeInView style={[styles.toast, { bottom, backgroundColor: colors.text }]}>
       <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="surface" size={20} />
       <Text variant="secondary" weight="semibold" color="surface">
         {toast.message}
       </Text>
-    </Animated.View>
+    </FadeInView>
   );
 }
 

@@ -7,9 +7,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from './tokens';
+import { useI18n } from '@/i18n/useI18n';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'role' | 'aria-label'> {
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from './tokens';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'role' | 'aria-label'> {
   accessibilityLabel: string;
   role?: Role;
   style?: StyleProp<ViewStyle>;
@@ -22,10 +24,12 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps) {
+  const { locale } = useI18n();
   return (
     <Pressable
       role={role}
       aria-label={accessibilityLabel}
+      accessibilityLanguage={locale}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
@@ -34,5 +38,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

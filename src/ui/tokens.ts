@@ -97,6 +97,7 @@ export const radius = {
   pill: 999,
 };
 
+export const PRESSED_OPACITY = 0.65;
 export const MIN_TOUCH_SIZE = 48;
 export const CONTROL_MIN_HEIGHT = 54;
 

@@ -66,7 +66,7 @@ test('check 5: a received date adds no date to Dates', async () => {
   const services = await launchFreshInstall();
   await acceptDisclaimer();
   await chooseState('California');
-  await pickValue('Date you got it', '2027-01-08');
+  await pickValue('Date you got the paper', '2027-01-08');
   await saveCase();
 
   await openTab('Dates');

@@ -16,6 +16,10 @@ captureScreen('guidance-unlisted-state', { path: '/guidance', case: 'empty', sta
 
 captureScreen('stages', { ...MAIN_SCREEN, path: '/guidance/stages' });
 
+captureScreen('stages-unknown', { path: '/guidance/stages', case: 'empty', paper: 'other' });
+
+captureScreen('clerk-unlisted-state', { path: '/guidance/clerk', case: 'empty', state: 'OTHER' });
+
 captureScreen('clerk', { ...MAIN_SCREEN, path: '/guidance/clerk', case: 'sample' });
 
 captureScreen('court-day', { ...MAIN_SCREEN, path: '/guidance/court-day' });

@@ -17,6 +17,19 @@ captureScreen('help', {
 
 captureScreen('help-courts', { path: '/help?section=court', case: 'empty', state: 'TX' });
 
+captureScreen('help-call-failed', {
+  path: '/help',
+  case: 'empty',
+  prepare: (services) => {
+    services.linking.hasHandler = false;
+  },
+  act: (page) =>
+    page
+      .getByRole('button', { name: /^Call / })
+      .first()
+      .click(),
+});
+
 captureScreen('help-unlisted-state', { path: '/help', case: 'empty', state: 'OTHER' });
 
 captureScreen('county', {

@@ -8,6 +8,10 @@ captureScreen('home-judgment', { path: '/', case: 'empty', state: 'TX', paper: '
 
 captureScreen('home-unlisted-state', { path: '/', case: 'empty', state: 'OTHER' });
 
+captureScreen('home-notice', { path: '/', case: 'empty', state: 'NY', paper: 'notice' });
+
+captureScreen('home-urgent-with-date', { path: '/', case: 'sample', state: 'CA' });
+
 captureScreen('not-found', { path: '/missing', case: 'empty' });
 
 captureScreen('unexpected-error', {

@@ -1,16 +1,20 @@
+import { pickValue, pressButton } from '../support/pageInteractions';
 import { captureScreen } from './captureScreen';
-import { pressButton } from '../support/pageInteractions';
 
 async function acceptDisclaimer(page, t) {
   await page.getByRole('checkbox').click();
   await pressButton(page, t('common.continue'));
 }
 
+async function chooseState(page, t, state) {
+  await acceptDisclaimer(page, t);
+  await page.getByRole('radio', { name: t(`common.states.${state}`) }).click();
+  await pressButton(page, t('common.continue'));
+}
+
 function openDetails(state) {
   return async (page, t) => {
-    await acceptDisclaimer(page, t);
-    await page.getByRole('radio', { name: t(`common.states.${state}`) }).click();
-    await pressButton(page, t('common.continue'));
+    await chooseState(page, t, state);
     await page.getByRole('radio', { name: t('common.paperTypes.summons') }).click();
   };
 }
@@ -43,6 +47,20 @@ captureScreen('case-details-errors', {
     await page.getByLabel(t('caseDetails.fields.amountClaimed')).fill('12,50');
     await pressButton(page, t('caseDetails.saveChanges'));
   },
+});
+
+captureScreen('start-details-no-paper', {
+  path: '/',
+  async act(page, t) {
+    await chooseState(page, t, 'MI');
+    await pressButton(page, t('caseDetails.saveCase'));
+  },
+});
+
+captureScreen('case-details-past-hearing', {
+  path: '/case-details',
+  case: 'empty',
+  act: (page, t) => pickValue(page, t('caseDetails.fields.hearingDate'), '2026-01-21'),
 });
 
 captureScreen('paper-guide', {

@@ -46,7 +46,7 @@ export function useChangeState() {
 
 export function useUpdateCase() {
   const { clock } = useServices();
-  return useDatabaseMutation(['case'], (db, changes: CaseChanges) =>
+  return useDatabaseMutation(['case', 'completedSteps'], (db, changes: CaseChanges) =>
     updateCase(db, changes, clock.getTimeMs()),
   );
 }

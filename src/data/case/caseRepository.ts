@@ -43,10 +43,20 @@ export function acceptDisclaimer(db: Database, caseId: string, nowMs: number): v
     .run();
 }
 
+/**
+ * A new `paperType` clears the completed steps. Otherwise the Answer ticked for one summons would
+ * hide the urgent card of a later one.
+ */
 export function updateCase(db: Database, changes: CaseChanges, nowMs: number): void {
-  db.update(cases)
-    .set({ ...changes, updatedAt: nowMs })
-    .run();
+  const isNewPaper =
+    changes.paperType !== undefined && changes.paperType !== getCaseRow(db).paperType;
+  db.transaction((transaction) => {
+    if (isNewPaper) transaction.delete(completedSteps).run();
+    transaction
+      .update(cases)
+      .set({ ...changes, updatedAt: nowMs })
+      .run();
+  });
 }
 
 /** Also clears what only applied to the previous state. Dates and evidence are kept. */

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import type { PaperField, PaperType } from '@/content/types';
+import { useToday } from '@/data/calendarDate';
 import { useStateContent } from '@/data/case/caseHooks';
 import { useHearing, useReminderObstacle } from '@/data/key-dates/keyDatesHooks';
 import { DEFAULT_REMINDER_LEAD_DAYS } from '@/data/key-dates/reminders';
 import { useI18n } from '@/i18n/useI18n';
+import { Banner } from '@/ui/Banner';
 import { LinkButton } from '@/ui/Button';
 import { FormDateTimeField } from '@/ui/form/FormDateTimeField';
 import { FormTextField } from '@/ui/form/TextField';
@@ -36,7 +38,9 @@ function FieldWithGuide({ field, paperType, children }: FieldWithGuideProps) {
         <LinkButton
           label={t(`caseDetails.guide.links.${field}`)}
           icon={ScanSearch}
-          onPress={() => router.push({ pathname: '/paper-guide', params: { field, paperType } })}
+          onPress={() =>
+            router.navigate({ pathname: '/paper-guide', params: { field, paperType } })
+          }
         />
       )}
     </Column>
@@ -47,6 +51,7 @@ function FieldWithGuide({ field, paperType, children }: FieldWithGuideProps) {
 export function DetailFields({ control }: { control: Control<CaseFormValues> }) {
   const { t } = useI18n();
   const [paperType, hearingDate] = useWatch({ control, name: ['paperType', 'hearingDate'] });
+  const today = useToday();
   const leadDays = useHearing()?.reminderLeadDays ?? DEFAULT_REMINDER_LEAD_DAYS;
   const reminderObstacle = useReminderObstacle(hearingDate, leadDays);
   const labels = t('caseDetails.fields', { returnObjects: true });
@@ -76,6 +81,9 @@ export function DetailFields({ control }: { control: Control<CaseFormValues> }) 
       <FieldWithGuide field="hearing" paperType={paperType}>
         <FormDateTimeField {...getFieldProps('hearingDate')} mode="date" />
       </FieldWithGuide>
+      {hearingDate !== null && hearingDate < today && (
+        <Banner message={t('dates.form.pastDate')} isAnnounced />
+      )}
       <FormDateTimeField {...getFieldProps('hearingTime')} mode="time" />
       {hearingDate !== null && <ReminderNotice obstacle={reminderObstacle} />}
       <FormDateTimeField {...getFieldProps('receivedOn')} mode="date" />

@@ -1,17 +1,18 @@
-import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { useStateContent } from '@/data/case/caseHooks';
 import { useI18n } from '@/i18n/useI18n';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { useCloseScreen } from '@/ui/useCloseScreen';
 
 import { findFieldLocation } from './findFieldLocation';
 import { PaperDrawing } from './PaperDrawing';
 
 export function PaperGuideSheet() {
   const { t } = useI18n();
-  const router = useRouter();
+  const closeSheet = useCloseScreen();
   const { paperType, field } = useLocalSearchParams<{ paperType: string; field: string }>();
   const location = findFieldLocation(useStateContent(), paperType, field);
   if (!location) return <Redirect href="/" />;
@@ -26,11 +27,7 @@ export function PaperGuideSheet() {
           </Text>
         </>
       )}
-      <Button
-        label={t('caseDetails.guide.close')}
-        variant="secondary"
-        onPress={() => router.back()}
-      />
+      <Button label={t('caseDetails.guide.close')} variant="secondary" onPress={closeSheet} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { Banner } from '@/ui/Banner';
 import { joinSentences } from '@/ui/joinSentences';
 import { RadioGroup } from '@/ui/RadioGroup';
+import { ScrollTarget } from '@/ui/ScrollTarget';
 
 interface StateChoicesProps {
   state: CaseState | undefined;
@@ -20,14 +21,16 @@ export function StateChoices({ state, onChange }: StateChoicesProps) {
         onChange={onChange}
       />
       {state === 'OTHER' && (
-        <Banner
-          title={t('common.unlistedState.title')}
-          message={joinSentences([
-            t('common.unlistedState.message'),
-            t('common.unlistedState.limitedUse'),
-          ])}
-          isAnnounced
-        />
+        <ScrollTarget>
+          <Banner
+            title={t('common.unlistedState.title')}
+            message={joinSentences([
+              t('common.unlistedState.message'),
+              t('common.unlistedState.limitedUse'),
+            ])}
+            isAnnounced
+          />
+        </ScrollTarget>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveAnswer } from '@/data/answers/answersRepository';
 
@@ -45,6 +45,27 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+});
+
+test('the screen reader moves to the first error', async () => {
+  const services = await renderCaseDetails();
+  await typeText('Amount claimed', '12,50');
+  await typeText('Case number', '1'.repeat(41));
+
+  await pressButton('Save changes');
+
+  const [firstError] = await screen.findAllByRole('alert');
+  await waitFor(() =>
+    expect(services.accessibility.focusedView?.props.children).toBe(firstError.props.children),
+  );
+});
+
+test('says when the hearing date has already passed', async () => {
+  await renderCaseDetails();
+
+  await pickValue('Hearing date', '2026-01-21');
+
+  expect(screen.getByText(/Check the month and year/)).toBeOnTheScreen();
 });
 
 test('a hearing time needs a hearing date', async () => {

@@ -12,6 +12,7 @@ import { Disclosure } from '@/ui/Disclosure';
 import { Column } from '@/ui/layout';
 import { TermChips } from '@/ui/TermChips';
 import { Heading, Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
 
 import { EvidenceLink } from './EvidenceLink';
 
@@ -23,7 +24,7 @@ const STRENGTH_BADGES = {
 function DefenseText({ defense: { title, plainText, warning, limits } }: { defense: Defense }) {
   const { t } = useI18n();
   return (
-    <Column>
+    <Column style={{ marginBottom: spacing.sm }}>
       <Column gap="sm">
         <Heading>{title}</Heading>
         <Text color="textSecondary">{plainText}</Text>

@@ -34,7 +34,7 @@ export function DefensesScreen() {
         <UnlistedStateNotice>
           <Button
             label={t('guidance.clerk.title')}
-            onPress={() => router.push('/guidance/clerk')}
+            onPress={() => router.navigate('/guidance/clerk')}
           />
         </UnlistedStateNotice>
       </Screen>
@@ -72,7 +72,7 @@ export function DefensesScreen() {
         )}
         <Button
           label={t(answerCount === 0 ? 'defenses.intro.start' : 'defenses.intro.resume')}
-          onPress={() => router.push('/questionnaire')}
+          onPress={() => router.navigate('/questionnaire')}
         />
       </EmptyState>
     </Screen>

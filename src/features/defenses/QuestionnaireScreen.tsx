@@ -1,39 +1,31 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect, useIsFocused, useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useAnswers, useSaveAnswer } from '@/data/answers/answersHooks';
 import { useStateContent } from '@/data/case/caseHooks';
 import { useI18n } from '@/i18n/useI18n';
 import { Button } from '@/ui/Button';
 import { categoryIcons } from '@/ui/categoryIcons';
+import { FocusedHeading } from '@/ui/FocusedHeading';
 import { Icon, IconTile } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { RadioGroup } from '@/ui/RadioGroup';
 import { Screen } from '@/ui/Screen';
 import { StepHeader } from '@/ui/StepHeader';
 import { Text } from '@/ui/Text';
-import { useAccessibilityFocus } from '@/ui/useAccessibilityFocus';
-import { useAction } from '@/ui/useAction';
+import { useConcurrentAction } from '@/ui/useAction';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 
 const ANSWERS = ['yes', 'no', 'unsure'] as const;
-
-function QuestionText({ text }: { text: string }) {
-  return (
-    <View ref={useAccessibilityFocus(text)} accessible role="heading">
-      <Text variant="largeTitle">{text}</Text>
-    </View>
-  );
-}
 
 export function QuestionnaireScreen() {
   const { t } = useI18n();
   const router = useRouter();
   const questions = useStateContent()?.questions ?? [];
   const answers = useAnswers();
-  const saveAnswer = useAction(useSaveAnswer());
+  const saveAnswer = useConcurrentAction(useSaveAnswer());
   // Resumes at the first unanswered question. A finished questionnaire starts at the first.
   const [index, setIndex] = useState(() =>
     Math.max(
@@ -41,6 +33,8 @@ export function QuestionnaireScreen() {
       questions.findIndex(({ id }) => answers[id] === undefined),
     ),
   );
+  const showPreviousQuestion = () => setIndex(index - 1);
+  useAndroidBackButton(useIsFocused() && index > 0, showPreviousQuestion);
 
   const question = questions[index];
   if (!question) return <Redirect href="/defenses" />;
@@ -49,8 +43,7 @@ export function QuestionnaireScreen() {
   const isLast = index === questions.length - 1;
   return (
     <Screen
-      // A new scroll view shows each question from its top.
-      key={id}
+      contentKey={id}
       header={
         <StepHeader
           label={t('defenses.questionNumber', {
@@ -58,7 +51,7 @@ export function QuestionnaireScreen() {
             questionCount: questions.length,
           })}
           fraction={(index + 1) / questions.length}
-          onBack={() => (index === 0 ? router.back() : setIndex(index - 1))}
+          onBack={index === 0 ? () => router.back() : showPreviousQuestion}
           isClosable
         />
       }
@@ -76,9 +69,10 @@ export function QuestionnaireScreen() {
         <IconTile icon={categoryIcons[topic]} tone={topic} />
       )}
       <Column gap="sm">
-        <QuestionText text={text} />
+        <FocusedHeading text={text} variant="largeTitle" />
         {hint !== undefined && <Text color="textSecondary">{hint}</Text>}
       </Column>
+
       <RadioGroup
         accessibilityLabel={t('defenses.yourAnswer')}
         choices={ANSWERS.map((value) => ({ value, label: t(`defenses.answers.${value}`) }))}

@@ -83,12 +83,12 @@ export function Results({
           icon={FileText}
           title={t('help.summary.title')}
           subtitle={t('help.summary.subtitle')}
-          onPress={() => router.push('/summary')}
+          onPress={() => router.navigate('/summary')}
         />
         <ListRow
           icon={Pencil}
           title={t('defenses.changeAnswers')}
-          onPress={() => router.push('/questionnaire')}
+          onPress={() => router.navigate('/questionnaire')}
         />
       </CardList>
     </Screen>

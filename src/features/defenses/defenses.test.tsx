@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getStateContent } from '@/content/loadContent';
 import { saveAnswer } from '@/data/answers/answersRepository';
 
+import { emulateAndroidBackButton } from '../../../tests/support/androidBackButton';
 import { answerQuestions, pressButton } from '../../../tests/support/interactions';
 import { createServicesWithCase, relaunchApp, renderApp } from '../../../tests/support/renderApp';
 
@@ -17,6 +18,8 @@ async function renderDefenses(answers, state = 'MI') {
   await renderApp({ services, initialUrl: '/defenses' });
   return services;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('resumes at the first unanswered question after a restart', async () => {
   const services = await renderDefenses([]);
@@ -37,6 +40,30 @@ test('moves the screen reader to a new question', async () => {
   await answerQuestions(['Yes']);
 
   expect(services.accessibility.focusedView).not.toBeNull();
+});
+
+test('a quick change of answer keeps the last one', async () => {
+  await renderDefenses([]);
+  await pressButton('Start the questions');
+  const [yesChoice, noChoice] = await screen.findAllByRole('radio');
+
+  await act(() => {
+    yesChoice.props.onClick({});
+    noChoice.props.onClick({});
+  });
+
+  expect(await screen.findByRole('radio', { name: 'No', checked: true })).toBeOnTheScreen();
+});
+
+test("Android's back button shows the previous question", async () => {
+  await renderDefenses([]);
+  await pressButton('Start the questions');
+  const pressBackButton = emulateAndroidBackButton();
+  await answerQuestions(['Yes']);
+
+  await pressBackButton();
+
+  expect(screen.getByRole('heading', { name: questions[0].text })).toBeOnTheScreen();
 });
 
 test('an unfinished questionnaire shows no results', async () => {

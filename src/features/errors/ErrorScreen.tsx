@@ -9,7 +9,7 @@ import { Screen } from '@/ui/Screen';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useHideSplashScreen } from '@/ui/useHideSplashScreen';
 
-/** Replaces the root layout and its providers. The error's text may hold case content, so it is not shown. */
+/** Replaces the root layout and its providers. It omits the error, which may hold case content. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useI18n();
   useHideSplashScreen();

@@ -16,7 +16,7 @@ import { radius, spacing } from '@/ui/tokens';
 import { useColors } from '@/ui/useColors';
 
 export function ClerkScreen() {
-  const { t } = useI18n();
+  const { t, locale } = useI18n();
   const router = useRouter();
   const colors = useColors();
   const { caseNumber } = useCase();
@@ -31,7 +31,7 @@ export function ClerkScreen() {
         <Button
           label={t('guidance.clerk.addDate')}
           icon={CalendarPlus}
-          onPress={() => router.push('/dates/new')}
+          onPress={() => router.navigate('/dates/new')}
         />
       }
     >
@@ -45,7 +45,11 @@ export function ClerkScreen() {
           />
         )}
       </Column>
-      <View accessible style={[styles.script, { backgroundColor: colors.brand }]}>
+      <View
+        accessible
+        accessibilityLanguage={locale}
+        style={[styles.script, { backgroundColor: colors.brand }]}
+      >
         <Text variant="label" color="onBrandSecondary">
           {t('guidance.clerk.say')}
         </Text>

@@ -58,7 +58,7 @@ function TopicCard({ topic, glossary }: { topic: CourtDayTopic; glossary: Glossa
         <Button
           label={t('guidance.courtDay.printEvidence')}
           icon={Printer}
-          onPress={() => router.push('/packet')}
+          onPress={() => router.navigate('/packet')}
         />
       )}
     </Card>

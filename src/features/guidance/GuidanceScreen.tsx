@@ -35,7 +35,7 @@ export function GuidanceScreen() {
         footer={
           <Button
             label={t('guidance.clerk.title')}
-            onPress={() => router.push('/guidance/clerk')}
+            onPress={() => router.navigate('/guidance/clerk')}
           />
         }
       >
@@ -80,25 +80,25 @@ export function GuidanceScreen() {
           icon={Route}
           title={t('guidance.stages.title')}
           subtitle={t('guidance.stages.subtitle')}
-          onPress={() => router.push('/guidance/stages')}
+          onPress={() => router.navigate('/guidance/stages')}
         />
         <ListRow
           icon={Landmark}
           title={t('guidance.courtDay.title')}
           subtitle={t('guidance.courtDay.subtitle')}
-          onPress={() => router.push('/guidance/court-day')}
+          onPress={() => router.navigate('/guidance/court-day')}
         />
         <ListRow
           icon={BookOpen}
           title={t('guidance.glossary.title')}
           subtitle={t('guidance.glossary.subtitle')}
-          onPress={() => router.push('/guidance/glossary')}
+          onPress={() => router.navigate('/guidance/glossary')}
         />
         <ListRow
           icon={FileText}
           title={t('guidance.newPaper.title')}
           subtitle={t('guidance.newPaper.subtitle')}
-          onPress={() => router.push('/case-details')}
+          onPress={() => router.navigate('/case-details')}
         />
       </CardList>
       <Text variant="secondary" color="textSecondary">

@@ -6,7 +6,8 @@ import { useGuidance } from '@/data/guidance/guidanceHooks';
 import { useI18n } from '@/i18n/useI18n';
 import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
-import { Card } from '@/ui/Card';
+import { Card, CardList } from '@/ui/Card';
+import { Disclosure } from '@/ui/Disclosure';
 import { Column, Row } from '@/ui/layout';
 import { TermChips } from '@/ui/TermChips';
 import { Heading, Text } from '@/ui/Text';
@@ -16,18 +17,42 @@ import { useIsLargeText } from '@/ui/useIsLargeText';
 
 import { StateContentScreen } from './StateContentScreen';
 
-interface StageProps {
+interface StageCardProps {
   stage: Topic;
   glossary: GlossaryTerm[];
   isCurrent: boolean;
-  isLast: boolean;
 }
 
-function Stage({ stage, glossary, isCurrent, isLast }: StageProps) {
+/** Only the current stage is expanded, so that the whole sequence fits on the screen. */
+function StageCard({ stage, glossary, isCurrent }: StageCardProps) {
   const { t } = useI18n();
   const colors = useColors();
+  const description = (
+    <>
+      <Text>{stage.text}</Text>
+      <TermChips glossary={glossary} termIds={stage.termIds} topic={stage.title} />
+    </>
+  );
+  if (!isCurrent) {
+    return (
+      <CardList>
+        <Disclosure label={stage.title}>{description}</Disclosure>
+      </CardList>
+    );
+  }
+  return (
+    <Card style={{ borderColor: colors.primary, borderWidth: 2 }}>
+      <Badge label={t('guidance.stages.current')} icon={MapPin} tone="accent" />
+      <Heading>{stage.title}</Heading>
+      {description}
+    </Card>
+  );
+}
+
+function TimelineRow({ isLast, ...cardProps }: StageCardProps & { isLast: boolean }) {
+  const colors = useColors();
   const isLargeText = useIsLargeText();
-  const dotStyle = isCurrent
+  const dotStyle = cardProps.isCurrent
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { borderColor: colors.controlBorder };
   return (
@@ -38,12 +63,9 @@ function Stage({ stage, glossary, isCurrent, isLast }: StageProps) {
           {!isLast && <View style={[styles.line, { backgroundColor: colors.controlBorder }]} />}
         </Column>
       )}
-      <Card style={[styles.card, isCurrent && { borderColor: colors.primary, borderWidth: 2 }]}>
-        {isCurrent && <Badge label={t('guidance.stages.current')} icon={MapPin} tone="accent" />}
-        <Heading>{stage.title}</Heading>
-        <Text color={isCurrent ? 'text' : 'textSecondary'}>{stage.text}</Text>
-        <TermChips glossary={glossary} termIds={stage.termIds} topic={stage.title} />
-      </Card>
+      <View style={styles.card}>
+        <StageCard {...cardProps} />
+      </View>
     </Row>
   );
 }
@@ -62,7 +84,7 @@ export function StagesScreen() {
           />
           <Column>
             {stages.map((stage) => (
-              <Stage
+              <TimelineRow
                 key={stage.id}
                 stage={stage}
                 glossary={glossary}

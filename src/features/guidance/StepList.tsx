@@ -11,18 +11,18 @@ import { Checkbox } from '@/ui/Checkbox';
 import { joinSentences } from '@/ui/joinSentences';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-import { useAction } from '@/ui/useAction';
+import { useConcurrentAction } from '@/ui/useAction';
 
 /** A tab lies beneath this screen, so the router reaches it by dismissing. */
-const DESTINATIONS: Record<StepAction, { href: Href; method: 'push' | 'dismissTo' }> = {
-  add_date: { href: '/dates/new', method: 'push' },
-  ask_clerk: { href: '/guidance/clerk', method: 'push' },
+const DESTINATIONS: Record<StepAction, { href: Href; method: 'navigate' | 'dismissTo' }> = {
+  add_date: { href: '/dates/new', method: 'navigate' },
+  ask_clerk: { href: '/guidance/clerk', method: 'navigate' },
   call_legal_aid: { href: '/help', method: 'dismissTo' },
-  save_paper: { href: '/evidence/add?category=notices', method: 'push' },
-  add_rent_evidence: { href: '/evidence/add?category=rent', method: 'push' },
+  save_paper: { href: '/evidence/add?category=notices', method: 'navigate' },
+  add_rent_evidence: { href: '/evidence/add?category=rent', method: 'navigate' },
   check_defenses: { href: '/defenses', method: 'dismissTo' },
-  prepare_court_day: { href: '/guidance/court-day', method: 'push' },
-  edit_case: { href: '/case-details', method: 'push' },
+  prepare_court_day: { href: '/guidance/court-day', method: 'navigate' },
+  edit_case: { href: '/case-details', method: 'navigate' },
 };
 
 function StepLink({ action, stepText }: { action: StepAction; stepText: string }) {
@@ -44,7 +44,7 @@ function StepLink({ action, stepText }: { action: StepAction; stepText: string }
 
 export function StepList({ steps }: { steps: GuidanceStep[] }) {
   const completedStepIds = useCompletedStepIds();
-  const setStepCompleted = useAction(useSetStepCompleted());
+  const setStepCompleted = useConcurrentAction(useSetStepCompleted());
   return (
     <CardList>
       {steps.map(({ id, text, action }) => {
@@ -69,5 +69,5 @@ export function StepList({ steps }: { steps: GuidanceStep[] }) {
 const styles = StyleSheet.create({
   step: { paddingVertical: spacing.xs },
   // Aligns the link with the checkbox's text.
-  link: { marginLeft: 40, marginTop: -spacing.sm },
+  link: { marginLeft: 40, marginTop: -spacing.md },
 });

@@ -1,34 +1,34 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getStateContent } from '@/content/loadContent';
 
-import { insertKeyDate } from '../../../dev/sample/insertKeyDate';
-import { pressButton, pressControl } from '../../../tests/support/interactions';
-import { createServicesWithCase, relaunchApp, renderApp } from '../../../tests/support/renderApp';
+import { pressButton } from '../../../tests/support/interactions';
+import { createServicesWithCase, renderApp } from '../../../tests/support/renderApp';
 
 async function renderRoute(initialUrl, caseOptions = {}) {
   await renderApp({ services: await createServicesWithCase(caseOptions), initialUrl });
 }
 
-test('Home stays urgent for a California summons until the Answer step is ticked', async () => {
-  const services = await createServicesWithCase({ state: 'CA' }, ({ db }) =>
-    insertKeyDate(db, { label: 'Trial', date: '2027-02-02' }),
-  );
-  await renderApp({ services });
-  await pressButton('See what to do');
+test('two quick ticks are both saved', async () => {
+  await renderRoute('/guidance');
+  const [firstStep, secondStep] = screen.getAllByRole('checkbox');
 
-  await pressControl('checkbox', /^File your Answer/);
-  await screen.findByRole('checkbox', { checked: true });
-  await relaunchApp({ services });
+  await act(() => {
+    firstStep.props.onClick({});
+    secondStep.props.onClick({});
+  });
 
-  expect(await screen.findByRole('button', { name: /^What to do now/ })).toBeOnTheScreen();
-  expect(screen.queryByText('Act now')).toBeNull();
+  await waitFor(() => expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2));
 });
 
-test('Home says that no dates does not mean no deadline', async () => {
-  await renderRoute('/');
+test('a step leads to legal aid after Help showed only courts', async () => {
+  await renderRoute('/help?section=court');
+  await act(() => router.navigate('/guidance'));
 
-  expect(screen.getByRole('button', { name: /You may still have a deadline/ })).toBeOnTheScreen();
+  await pressButton(/^Find legal aid/);
+
+  expect(await screen.findByRole('heading', { name: 'Legal aid' })).toBeOnTheScreen();
 });
 
 test('a step leads to Help', async () => {
@@ -71,6 +71,15 @@ test("marks the tenant's stage", async () => {
   expect(screen.getByText('You are likely here').parent.parent).toHaveTextContent(
     /^You are likely hereJudgment/,
   );
+});
+
+test('another stage opens with one tap', async () => {
+  const [{ title, text }] = getStateContent('MI', 'en').stages;
+  await renderRoute('/guidance/stages', { paperType: 'judgment' });
+
+  await pressButton(title);
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('the clerk script shows the case number', async () => {

@@ -10,9 +10,10 @@ interface CallButtonProps {
   phone: string;
   extension?: string;
   isFullWidth?: boolean;
+  variant?: 'primary' | 'danger';
 }
 
-export function CallButton({ name, phone, extension, isFullWidth }: CallButtonProps) {
+export function CallButton({ name, phone, extension, isFullWidth, variant }: CallButtonProps) {
   const { t } = useI18n();
   const { linking } = useServices();
   const number =
@@ -23,6 +24,7 @@ export function CallButton({ name, phone, extension, isFullWidth }: CallButtonPr
       label={number}
       accessibilityLabel={t('help.call', { name, number })}
       icon={Phone}
+      variant={variant}
       isCompact
       onPress={openDialer}
       style={isFullWidth ? { width: '100%' } : { flexGrow: 2 }}

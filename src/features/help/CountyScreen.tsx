@@ -18,6 +18,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useAction } from '@/ui/useAction';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { BOROUGH_NAMES, searchCounties } from './searchCounties';
 
@@ -29,6 +30,8 @@ export function CountyScreen() {
   const updateCase = useUpdateCase();
   const [query, setQuery] = useState('');
   const aliases = state === 'NY' ? BOROUGH_NAMES : {};
+  const matchingCounties = searchCounties(counties, query, aliases);
+  useAnnouncement(matchingCounties.length === 0 ? t('help.county.noMatch') : undefined);
 
   const saveCounty = useAction(async (county: string | null) => {
     await updateCase({ county });
@@ -47,7 +50,7 @@ export function CountyScreen() {
         />
       </View>
       <FlashList
-        data={searchCounties(counties, query, aliases)}
+        data={matchingCounties}
         keyExtractor={(county) => county}
         renderScrollComponent={KeyboardAwareScrollView}
         keyboardShouldPersistTaps="handled"

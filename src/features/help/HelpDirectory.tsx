@@ -54,7 +54,8 @@ export function HelpDirectory({ entries }: { entries: HelpEntry[] }) {
               text={county === null ? null : t('help.county.name', { county })}
               placeholder={t('help.county.placeholder')}
               icon={MapPin}
-              onPress={() => router.push('/county')}
+              hasChevron
+              onPress={() => router.navigate('/county')}
             />
             <SegmentedControl
               accessibilityLabel={t('help.sectionsLabel')}
@@ -67,7 +68,7 @@ export function HelpDirectory({ entries }: { entries: HelpEntry[] }) {
         ListFooterComponent={
           <LinkButton
             label={t('settings.about.title')}
-            onPress={() => router.push('/settings/about')}
+            onPress={() => router.navigate('/settings/about')}
           />
         }
         renderItem={({ item }) => (

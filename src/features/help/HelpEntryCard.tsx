@@ -51,8 +51,6 @@ export function HelpEntryCard({ entry }: { entry: HelpEntry }) {
         </Text>
       </Column>
       <Text variant="secondary">{description}</Text>
-      <Detail icon={Clock} text={hours ?? t('help.noHours')} />
-      {address !== undefined && <Detail icon={MapPin} text={address} />}
       <Row wrap gap="sm" style={styles.buttons}>
         {phone !== undefined && (
           <CallButton
@@ -81,12 +79,14 @@ export function HelpEntryCard({ entry }: { entry: HelpEntry }) {
           />
         )}
       </Row>
+      <Detail icon={Clock} text={hours ?? t('help.noHours')} />
+      {address !== undefined && <Detail icon={MapPin} text={address} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   detailIcon: { marginTop: 3 },
-  buttons: { marginTop: spacing.xs },
+  buttons: { marginVertical: spacing.xs },
   button: { flexGrow: 1 },
 });

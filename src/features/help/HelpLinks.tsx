@@ -15,12 +15,12 @@ export function HelpLinks() {
         icon={DoorClosedLocked}
         tone="danger"
         title={t('help.lockout.link')}
-        onPress={() => router.push('/locked-out')}
+        onPress={() => router.navigate('/locked-out')}
       />
       <ListRow
         icon={FileText}
         title={t('help.summary.title')}
-        onPress={() => router.push('/summary')}
+        onPress={() => router.navigate('/summary')}
       />
     </CardList>
   );

@@ -19,7 +19,10 @@ export function HelpScreen() {
     <Screen>
       <PageTitle title={t('help.title')} />
       <UnlistedStateNotice>
-        <Button label={t('guidance.clerk.title')} onPress={() => router.push('/guidance/clerk')} />
+        <Button
+          label={t('guidance.clerk.title')}
+          onPress={() => router.navigate('/guidance/clerk')}
+        />
         <HelpLinks />
       </UnlistedStateNotice>
     </Screen>

@@ -4,10 +4,11 @@ import { useState } from 'react';
 import { getStateContent } from '@/content/loadContent';
 import type { StateCode } from '@/content/types';
 import { useCaseRow } from '@/data/case/caseHooks';
-import { CASE_STATES, type CaseState } from '@/data/case/caseRepository';
+import { CASE_STATES } from '@/data/case/caseRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Banner } from '@/ui/Banner';
 import { Card, CardList } from '@/ui/Card';
+import { FocusedHeading } from '@/ui/FocusedHeading';
 import { PickerButton } from '@/ui/form/PickerButton';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -23,16 +24,19 @@ import { HelpEntryCard } from './HelpEntryCard';
 
 const EMERGENCY_PHONE = '911';
 
-function LockoutGuidance({ state }: { state: StateCode }) {
+function LockoutGuidance({ state, takesFocus }: { state: StateCode; takesFocus: boolean }) {
   const { t, language } = useI18n();
   const { lockout, helpEntries, glossary } = getStateContent(state, language);
   return (
     <>
       <Column gap="xs">
-        <Heading variant="title">{lockout.headline}</Heading>
+        {takesFocus ? (
+          <FocusedHeading variant="title" text={lockout.headline} />
+        ) : (
+          <Heading variant="title">{lockout.headline}</Heading>
+        )}
         <Text>{lockout.rule}</Text>
       </Column>
-      <Banner title={t('help.lockout.exceptions')} message={lockout.exceptions} />
       <Section title={t('guidance.title')}>
         <Card>
           <NumberedList items={lockout.steps} />
@@ -43,6 +47,7 @@ function LockoutGuidance({ state }: { state: StateCode }) {
           />
         </Card>
       </Section>
+      <Banner title={t('help.lockout.exceptions')} message={lockout.exceptions} />
       <Section title={t('help.lockout.whoToCall')}>
         {helpEntries
           .filter(({ id }) => lockout.helpEntryIds.includes(id))
@@ -57,14 +62,15 @@ function LockoutGuidance({ state }: { state: StateCode }) {
 /** Also shows before any setup, when the tenant picks a state here without storing it. */
 export function LockedOutScreen() {
   const { t } = useI18n();
-  const [state, setState] = useState<CaseState | undefined>(useCaseRow()?.state ?? undefined);
+  const savedState = useCaseRow()?.state ?? null;
+  const [state, setState] = useState(savedState);
   return (
-    <Screen title={t('help.lockout.title')} key={state}>
+    <Screen title={t('help.lockout.title')} contentKey={state ?? undefined}>
       <Card>
         <Text weight="semibold">{t('help.lockout.danger')}</Text>
-        <CallButton name={t('help.lockout.emergency')} phone={EMERGENCY_PHONE} />
+        <CallButton name={t('help.lockout.emergency')} phone={EMERGENCY_PHONE} variant="danger" />
       </Card>
-      {state === undefined ? (
+      {state === null ? (
         <Section title={t('caseDetails.state.title')}>
           <CardList>
             {CASE_STATES.map((value) => (
@@ -81,11 +87,15 @@ export function LockedOutScreen() {
           <PickerButton
             label={t('help.lockout.state')}
             text={t(`common.states.${state}`)}
-            placeholder=""
             icon={MapPin}
-            onPress={() => setState(undefined)}
+            hasChevron
+            onPress={() => setState(null)}
           />
-          {state === 'OTHER' ? <UnlistedStateNotice /> : <LockoutGuidance state={state} />}
+          {state === 'OTHER' ? (
+            <UnlistedStateNotice />
+          ) : (
+            <LockoutGuidance state={state} takesFocus={state !== savedState} />
+          )}
         </>
       )}
     </Screen>

@@ -70,3 +70,12 @@ test("Welcome leads to the state's lockout rules before any setup", async () => 
 
   expect(screen.getByText(getStateContent('TX', 'en').lockout.exceptions)).toBeOnTheScreen();
 });
+
+test('announces that no county matches', async () => {
+  const services = await createServicesWithCase();
+  await renderApp({ services, initialUrl: '/county' });
+
+  await typeText('Type your county', 'Detroit');
+
+  expect(services.accessibility.announcements).toEqual([expect.stringMatching(/^No county/)]);
+});

@@ -19,7 +19,14 @@ export function DefensesRow() {
     title: t('home.defenses.unchecked'),
     onPress: openDefenses,
   };
-  if (!content) return <ListRow {...uncheckedProps} subtitle={t('home.notCovered')} />;
+  if (!content)
+    return (
+      <ListRow
+        {...uncheckedProps}
+        title={t('common.tabs.defenses')}
+        subtitle={t('home.notCovered')}
+      />
+    );
 
   const questionCount = content.questions.length;
   const answerCount = countAnswers(content.questions, answers);

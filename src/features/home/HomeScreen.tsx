@@ -31,9 +31,10 @@ export function HomeScreen() {
   const { shouldOfferBackup } = useBackupStatus();
   const nextDate = useNextKeyDate();
 
-  const isUrgent =
-    guidance !== null &&
-    isGuidanceUrgent(guidance, { completedStepIds, hasUpcomingDate: nextDate !== null });
+  const isUrgent = isGuidanceUrgent(
+    { paperType, steps: guidance?.steps ?? [] },
+    { completedStepIds, hasUpcomingDate: nextDate !== null },
+  );
   const stateName = t(`common.states.${state}`);
   const paperName = t(`common.paperTypes.${paperType}`);
 
@@ -47,11 +48,11 @@ export function HomeScreen() {
             accessibilityLabel={t('settings.title')}
             icon={Settings}
             hasBackground
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         }
       />
-      {isUrgent && <UrgentGuidanceCard guidance={guidance} completedStepIds={completedStepIds} />}
+      {isUrgent && <UrgentGuidanceCard guidance={guidance} />}
       {nextDate ? <NextDateCard keyDate={nextDate} /> : <NoDateCard />}
       {!isUrgent && <GuidanceCard guidance={guidance} />}
       <Section title={t('home.evidence')}>
@@ -72,7 +73,7 @@ export function HomeScreen() {
             icon={Landmark}
             title={t('guidance.courtDay.title')}
             subtitle={t('guidance.courtDay.subtitle')}
-            onPress={() => router.push('/guidance/court-day')}
+            onPress={() => router.navigate('/guidance/court-day')}
           />
         )}
         {shouldOfferBackup && (
@@ -81,7 +82,7 @@ export function HomeScreen() {
             tone="neutral"
             title={t('home.backup.title')}
             subtitle={t('home.backup.subtitle')}
-            onPress={() => router.push('/backup')}
+            onPress={() => router.navigate('/backup')}
           />
         )}
       </CardList>

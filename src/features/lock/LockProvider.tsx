@@ -1,10 +1,11 @@
 import { createContext, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { useSettings } from '@/data/settings/settingsHooks';
 import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
-import { useAction } from '@/ui/useAction';
+import { useAction, useConcurrentAction } from '@/ui/useAction';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 import { IsLockedContext } from '@/ui/useIsLocked';
 
 import { type ClockReading, readClock, shouldLock } from './shouldLock';
@@ -41,8 +42,11 @@ export function LockProvider({ children }: { children: ReactNode }) {
     promptForUnlock();
   }, [isLocked]);
 
+  // Otherwise the button closes the screens beneath the cover.
+  useAndroidBackButton(isLocked, () => BackHandler.exitApp());
+
   const setProtected = useEffectEvent(
-    useAction(
+    useConcurrentAction(
       (isProtected: boolean) => screenCapture.setProtected(isProtected),
       t('lock.protectionFailed'),
     ),

@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 
 import { updateSettings } from '@/data/settings/settingsRepository';
 
 import { insertKeyDate } from '../../../dev/sample/insertKeyDate';
+import { emulateAndroidBackButton } from '../../../tests/support/androidBackButton';
 import {
   pressButton,
   pressDialogButton,
@@ -46,6 +48,8 @@ function expectOnlyLockScreen() {
   ]);
   expect(screen.queryByText(/Jury trial/)).toBeNull();
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each(['/', '/dates/trial'])(
   'a launch at %s renders nothing of the case before the unlock',
@@ -142,6 +146,17 @@ test('a dialog left open cannot delete anything while locked', async () => {
   await unlockApp(services);
 
   expect(await screen.findByDisplayValue('Jury trial')).toBeOnTheScreen();
+});
+
+test("Android's back button leaves the app while locked", async () => {
+  const services = await renderUnlockedApp('/settings');
+  const pressBackButton = emulateAndroidBackButton();
+  const exitSpy = jest.spyOn(BackHandler, 'exitApp');
+  await leaveApp(services, 5 * MINUTE_MS);
+
+  await pressBackButton();
+
+  expect(exitSpy).toHaveBeenCalledTimes(1);
 });
 
 test('a removed passcode does not lock the tenant out', async () => {

@@ -12,6 +12,7 @@ import { Checkbox } from '@/ui/Checkbox';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
 import { useAction } from '@/ui/useAction';
 
 import { DisclaimerList } from './DisclaimerList';
@@ -48,18 +49,12 @@ export function WelcomeScreen() {
         </>
       }
     >
-      <WelcomeIllustration />
-      <Column gap="xs">
-        <Heading variant="largeTitle">{t('onboarding.title')}</Heading>
-        <Text color="textSecondary">{t('onboarding.subtitle')}</Text>
-      </Column>
-      <Column gap="xs">
-        <DisclaimerList />
+      <Column gap="xs" style={{ marginTop: -spacing.md }}>
         <Row wrap justify="space-between">
           <LinkButton
             label={t('onboarding.lockedOut')}
             icon={DoorClosedLocked}
-            onPress={() => router.push('/locked-out')}
+            onPress={() => router.navigate('/locked-out')}
           />
           <LinkButton
             label={t(`common.languages.${otherLanguage}`)}
@@ -67,10 +62,18 @@ export function WelcomeScreen() {
             onPress={switchLanguage}
           />
         </Row>
+        <WelcomeIllustration />
+      </Column>
+      <Column gap="xs">
+        <Heading variant="largeTitle">{t('onboarding.title')}</Heading>
+        <Text color="textSecondary">{t('onboarding.subtitle')}</Text>
+      </Column>
+      <Column gap="xs">
+        <DisclaimerList />
         <LinkButton
           label={t('settings.restore')}
           icon={ArchiveRestore}
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
       </Column>
     </Screen>

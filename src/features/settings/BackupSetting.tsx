@@ -28,12 +28,12 @@ export function BackupSetting() {
           icon={HardDriveDownload}
           title={t('settings.saveBackup')}
           subtitle={status}
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
         />
         <ListRow
           icon={ArchiveRestore}
           title={t('settings.restore')}
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
       </CardList>
       <Text variant="secondary" color="textSecondary">

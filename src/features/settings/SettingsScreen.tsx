@@ -15,7 +15,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { useAction } from '@/ui/useAction';
+import { useConcurrentAction } from '@/ui/useAction';
 
 import { AppLockSetting } from './AppLockSetting';
 import { BackupSetting } from './BackupSetting';
@@ -24,7 +24,7 @@ export function SettingsScreen() {
   const { t, language } = useI18n();
   const router = useRouter();
   const { state, paperType } = useCase();
-  const updateSettings = useAction(useUpdateSettings());
+  const updateSettings = useConcurrentAction(useUpdateSettings());
 
   return (
     <Screen title={t('settings.title')}>
@@ -33,13 +33,13 @@ export function SettingsScreen() {
           icon={FileText}
           title={t('caseDetails.title')}
           subtitle={t(`common.paperTypes.${paperType}`)}
-          onPress={() => router.push('/case-details')}
+          onPress={() => router.navigate('/case-details')}
         />
         <ListRow
           icon={MapPin}
           title={t('settings.changeState')}
           subtitle={t(`common.states.${state}`)}
-          onPress={() => router.push('/settings/state')}
+          onPress={() => router.navigate('/settings/state')}
         />
       </CardList>
       <Section title={t('settings.language')}>
@@ -63,12 +63,12 @@ export function SettingsScreen() {
             icon={Scale}
             title={t('settings.disclaimer')}
             subtitle={t('settings.disclaimerSubtitle')}
-            onPress={() => router.push('/settings/disclaimer')}
+            onPress={() => router.navigate('/settings/disclaimer')}
           />
           <ListRow
             icon={Info}
             title={t('settings.about.title')}
-            onPress={() => router.push('/settings/about')}
+            onPress={() => router.navigate('/settings/about')}
           />
         </CardList>
       </Section>
@@ -76,7 +76,7 @@ export function SettingsScreen() {
         label={t('settings.deleteAll.title')}
         icon={Trash}
         variant="danger"
-        onPress={() => router.push('/settings/delete')}
+        onPress={() => router.navigate('/settings/delete')}
       />
     </Screen>
   );

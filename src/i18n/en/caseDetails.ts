@@ -16,7 +16,7 @@ export const caseDetails = {
     courtName: 'Court name',
     hearingDate: 'Hearing date',
     hearingTime: 'Hearing time',
-    receivedOn: 'Date you got it',
+    receivedOn: 'Date you got the paper',
     landlordName: 'Landlord name',
     tenantName: 'Your name',
     amountClaimed: 'Amount claimed',

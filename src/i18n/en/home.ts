@@ -6,6 +6,8 @@ export const home = {
   inDays: 'In {{dayCount}} days',
   noDateWarning: 'You may still have a deadline.',
   actNow: 'Act now',
+  littleTime: 'You may have little time',
+  nextStep: 'Your next step',
   seeWhatToDo: 'See what to do',
   evidence: 'Your evidence',
   evidenceCount_one: '{{count}} {{category}} item saved',

@@ -18,7 +18,7 @@ export const caseDetails: typeof english = {
     courtName: 'Nombre de la corte',
     hearingDate: 'Fecha de la audiencia (hearing)',
     hearingTime: 'Hora de la audiencia',
-    receivedOn: 'Fecha en que lo recibió',
+    receivedOn: 'Fecha en que recibió el papel',
     landlordName: 'Nombre del dueño',
     tenantName: 'Su nombre',
     amountClaimed: 'Cantidad que le piden',

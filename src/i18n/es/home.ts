@@ -8,6 +8,8 @@ export const home: typeof english = {
   inDays: 'En {{dayCount}} días',
   noDateWarning: 'Aun así, puede tener una fecha límite.',
   actNow: 'Actúe ya',
+  littleTime: 'Puede tener poco tiempo',
+  nextStep: 'Su próximo paso',
   seeWhatToDo: 'Ver qué hacer',
   evidence: 'Sus pruebas',
   evidenceCount_one: '{{count}} {{category}}: prueba guardada',

@@ -1,5 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { View, type ViewInstance, type ViewStyle } from 'react-native';
 
 import { useI18n } from '@/i18n/useI18n';
@@ -18,29 +27,37 @@ export interface FieldLabelProps {
   hint?: string;
 }
 
+/** `focus` scrolls to the field and moves the screen reader to its error. */
+export type FieldFocusRef = Ref<{ focus: () => void }>;
+
 interface FieldProps extends Partial<FieldLabelProps> {
   error?: string;
-  /** `focus` scrolls to the field and moves the screen reader to it. */
-  focusRef?: Ref<{ focus: () => void }>;
+  focusRef?: FieldFocusRef;
   children: ReactNode;
 }
 
 /** The label, hint and error around one input. */
 export function Field({ label, isOptional, hint, error, focusRef, children }: FieldProps) {
-  const { t } = useI18n();
+  const { t, locale } = useI18n();
   const { accessibility } = useServices();
   const scrollToView = use(ScrollToViewContext);
   const fieldRef = useRef<ViewInstance>(null);
   const errorRef = useRef<ViewInstance>(null);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
 
-  useImperativeHandle(focusRef, () => ({
-    focus() {
-      const view = errorRef.current ?? fieldRef.current;
-      if (!view) return;
-      scrollToView?.(view);
-      accessibility.setFocus(view);
-    },
-  }));
+  // The form calls `focus` before `error` has rendered, so an effect does the work.
+  useImperativeHandle(
+    focusRef,
+    () => ({ focus: () => setFocusRequestCount((count) => count + 1) }),
+    [],
+  );
+  const focusError = useEffectEvent(() => {
+    if (fieldRef.current) scrollToView?.(fieldRef.current, spacing.xl);
+    if (errorRef.current) accessibility.setFocus(errorRef.current);
+  });
+  useEffect(() => {
+    if (focusRequestCount > 0) focusError();
+  }, [focusRequestCount]);
 
   return (
     <View ref={fieldRef} collapsable={false} style={{ gap: 6 }}>
@@ -58,7 +75,7 @@ export function Field({ label, isOptional, hint, error, focusRef, children }: Fi
         </Text>
       )}
       {error !== undefined && (
-        <View ref={errorRef} accessible role="alert">
+        <View ref={errorRef} accessible role="alert" accessibilityLanguage={locale}>
           <Row gap="xs" align="flex-start">
             <Icon icon={CircleAlert} color="danger" size={20} />
             <Text variant="secondary" weight="semibold" color="danger">

@@ -11,6 +11,7 @@ import { useServices } from '@/platform/useServices';
 
 import { Button, IconButton } from '../Button';
 import { Row } from '../layout';
+import { ScrollTarget } from '../ScrollTarget';
 import { useIsLocked } from '../useIsLocked';
 import { Field, type FieldLabelProps } from './Field';
 import { PickerButton } from './PickerButton';
@@ -80,22 +81,24 @@ export function FormDateTimeField<Values extends FieldValues>({
         )}
       </Row>
       {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          value={pickerValue}
-          locale={locale}
-          accessibilityLabel={label}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-          inlineFooter={
-            <Button
-              label={t('common.done')}
-              variant="secondary"
-              isCompact
-              onPress={confirmPickerValue}
-            />
-          }
-        />
+        <ScrollTarget>
+          <DateTimePicker
+            mode={mode}
+            value={pickerValue}
+            locale={locale}
+            accessibilityLabel={label}
+            onChange={onChange}
+            onClose={() => setIsOpen(false)}
+            inlineFooter={
+              <Button
+                label={t('common.done')}
+                variant="secondary"
+                isCompact
+                onPress={confirmPickerValue}
+              />
+            }
+          />
+        </ScrollTarget>
       )}
     </Field>
   );

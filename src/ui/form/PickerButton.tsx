@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../Icon';
@@ -11,10 +12,12 @@ interface PickerButtonProps {
   label: string;
   /** The formatted value, or null while nothing is chosen. */
   text: string | null;
-  placeholder: string;
+  placeholder?: string;
   icon: LucideIcon;
   hasError?: boolean;
   isActive?: boolean;
+  /** Set for a choice from a list. */
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
@@ -22,10 +25,11 @@ interface PickerButtonProps {
 export function PickerButton({
   label,
   text,
-  placeholder,
+  placeholder = '',
   icon,
   hasError,
   isActive,
+  hasChevron,
   onPress,
 }: PickerButtonProps) {
   const isLargeText = useIsLargeText();
@@ -36,11 +40,15 @@ export function PickerButton({
       style={[useInputStyle({ hasError, isActive }), styles.button]}
     >
       {!isLargeText && <Icon icon={icon} size={20} />}
-      <Text color={text === null ? 'textSecondary' : 'text'}>{text ?? placeholder}</Text>
+      <Text color={text === null ? 'textSecondary' : 'text'} style={styles.text}>
+        {text ?? placeholder}
+      </Text>
+      {hasChevron && <Icon icon={ChevronDown} size={20} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: 10 },
+  text: { flexGrow: 1 },
 });

@@ -1,16 +1,16 @@
-import { type Ref, useState } from 'react';
+import { useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { joinSentences } from '../joinSentences';
 import { fontFamilies, typography } from '../tokens';
 import { useColors } from '../useColors';
-import { Field, type FieldLabelProps, useInputStyle } from './Field';
+import { Field, type FieldFocusRef, type FieldLabelProps, useInputStyle } from './Field';
 
 type InputProps = Pick<
   TextInputProps,
@@ -27,7 +27,7 @@ interface TextFieldProps extends FieldLabelProps, InputProps {
   value: string;
   onChangeText: (text: string) => void;
   error?: string;
-  inputRef?: Ref<TextInputInstance>;
+  focusRef?: FieldFocusRef;
 }
 
 /** It has no `maxLength`, which would cut pasted text without a message. */
@@ -36,16 +36,15 @@ export function TextField({
   isOptional,
   hint,
   error,
-  inputRef,
+  focusRef,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const inputStyle = useInputStyle({ hasError: error !== undefined, isActive: isFocused });
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error}>
+    <Field label={label} isOptional={isOptional} hint={hint} error={error} focusRef={focusRef}>
       <TextInput
-        ref={inputRef}
         aria-label={label}
         accessibilityHint={joinSentences([error, hint])}
         autoComplete="off"
@@ -82,7 +81,7 @@ export function FormTextField<Values extends FieldValues>({
   return (
     <TextField
       {...props}
-      inputRef={ref}
+      focusRef={ref}
       value={value}
       onChangeText={onChange}
       error={fieldState.error?.message}

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Resolver, useForm } from 'react-hook-form';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { AnyObjectSchema } from 'yup';
 
 import { useI18n } from '@/i18n/useI18n';
@@ -51,9 +52,11 @@ export function useSaveForm<Values extends FieldValues, Result>(
     await options.onSaved(result);
   }
 
-  function allowRetry() {
+  /** Resolves once the keyboard, which could hide the error, has closed. */
+  function prepareRetry() {
     isSubmitBlockedRef.current = false;
     haptics.play('error');
+    return KeyboardController.dismiss();
   }
 
   function submit() {
@@ -61,10 +64,10 @@ export function useSaveForm<Values extends FieldValues, Result>(
     isSubmitBlockedRef.current = true;
     setFailureMessage(undefined);
     form
-      .handleSubmit(saveValues, allowRetry)()
+      .handleSubmit(saveValues, prepareRetry)()
       .catch((error: unknown) => {
         setFailureMessage(options.getFailureMessage?.(error) ?? t('common.saveFailed'));
-        allowRetry();
+        return prepareRetry();
       });
   }
 

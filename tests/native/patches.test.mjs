@@ -30,3 +30,9 @@ test('the iOS image picker checks the camera permission before it opens the came
 
   assert.match(source, /else if \(target == camera\) \{\s+\/\/.*\s+\[self checkCameraPermissions:/);
 });
+
+test('the iOS image picker reports a video that did not load as an error', () => {
+  const source = readPackageFile('react-native-image-picker/ios/ImagePickerManager.mm');
+
+  assert.match(source, /mappedAsset = url \? \[self mapVideoToAsset:url/);
+});

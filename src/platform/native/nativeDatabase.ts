@@ -29,7 +29,7 @@ function createCachingClient(sqlite: SQLiteDatabase): SQLiteDatabase {
     statementsBySql.set(sql, statement);
     return statement;
   }
-  // drizzle's driver calls no other method.
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- drizzle's driver asks for the class but calls only this method.
   return { prepareSync } as SQLiteDatabase;
 }
 

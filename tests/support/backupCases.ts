@@ -14,7 +14,13 @@ export async function insertPhoto({ db, files }, title, sizeBytes = 100) {
   await files.writeBytes(title, createBytes(sizeBytes, title));
   const item = { id: title, title, category: 'repairs', kind: 'photo', addedAt: 0 };
   db.insert(evidenceItems)
-    .values({ ...item, caseId: findCase(db).id, encryptedPath: title, sizeBytes })
+    .values({
+      ...item,
+      caseId: findCase(db).id,
+      encryptedPath: title,
+      mimeType: 'image/jpeg',
+      sizeBytes,
+    })
     .run();
 }
 

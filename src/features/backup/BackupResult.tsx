@@ -5,42 +5,14 @@ import Share from 'lucide-react-native/icons/share';
 import { useMarkBackupSaved } from '@/data/backup/backupHooks';
 import type { ExportedBackup } from '@/data/backup/saveBackup';
 import { useI18n } from '@/i18n/useI18n';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/useAction';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { FileNameCard } from './FileNameCard';
-
-const MAX_LISTED_ITEMS = 10;
-
-function UnreadableItems({ items }: { items: ExportedBackup['unreadableItems'] }) {
-  const { t } = useI18n();
-  const unlistedCount = items.length - MAX_LISTED_ITEMS;
-  return (
-    <>
-      <Banner
-        title={t('backup.result.unreadableTitle', { count: items.length })}
-        message={t('backup.result.unreadableMessage', { count: items.length })}
-        isAnnounced
-      />
-      <Card>
-        {items.slice(0, MAX_LISTED_ITEMS).map(({ id, title }) => (
-          <Text key={id}>{title}</Text>
-        ))}
-        {unlistedCount > 0 && (
-          <Text color="textSecondary">
-            {t('backup.result.moreUnreadable', { count: unlistedCount })}
-          </Text>
-        )}
-      </Card>
-    </>
-  );
-}
+import { UnreadableItems } from './UnreadableItems';
 
 interface BackupResultProps {
   backup: ExportedBackup;

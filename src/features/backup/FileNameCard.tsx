@@ -7,6 +7,9 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 
+/** A zero-width space. At large text the extension wraps whole, not in the middle. */
+const LINE_BREAK_OPPORTUNITY = '\u200b';
+
 export function FileNameCard({ fileName }: { fileName: string }) {
   const { t } = useI18n();
   const isLargeText = useIsLargeText();
@@ -19,7 +22,7 @@ export function FileNameCard({ fileName }: { fileName: string }) {
             {t('backup.result.fileName')}
           </Text>
           <Text variant="secondary" weight="semibold">
-            {fileName}
+            {fileName.replaceAll('.', `${LINE_BREAK_OPPORTUNITY}.`)}
           </Text>
         </Column>
       </Row>

@@ -98,6 +98,15 @@ describe('saving', () => {
     expect(screen.getByText('ceiling')).toBeOnTheScreen();
   });
 
+  test('opens an unreadable item from the result', async () => {
+    await renderWithConfirmedCode('/backup', ({ files }) => files.delete('ceiling'));
+    await pressButton('Save to a folder');
+
+    await pressButton(/^ceiling/);
+
+    expect(await screen.findByText("Can't open this file")).toBeOnTheScreen();
+  });
+
   test('says when the phone is too full', async () => {
     const services = await renderWithConfirmedCode('/backup');
     services.fileSystem.availableBytes = 0;

@@ -54,16 +54,18 @@ export function createIteratorSource(
   };
 }
 
+/** Keeps a rejection from being reported as unhandled before a later `await` throws it. */
+export function deferRejection<Result>(promise: Promise<Result>): Promise<Result> {
+  void Promise.allSettled([promise]);
+  return promise;
+}
+
 /** Produces each item while the caller processes the one before, which overlaps cipher and disk. */
-export async function* prefetchItems<Item>(
-  items: AsyncGenerator<Item, void>,
-): AsyncGenerator<Item, void> {
+async function* prefetchItems<Item>(items: AsyncGenerator<Item, void>): AsyncGenerator<Item, void> {
   try {
     let result = await items.next();
     while (!result.done) {
-      const nextResult = items.next();
-      // Marks a rejection as handled until the await below throws it.
-      void Promise.allSettled([nextResult]);
+      const nextResult = deferRejection(items.next());
       yield result.value;
       result = await nextResult;
     }

@@ -1,7 +1,7 @@
 import type { Cipher, CipherKey } from '@/platform/storageServices';
 
 import { concatBytes, encodeUint32, encodeUtf8, startsWithBytes } from './bytes';
-import { prefetchItems, type ReadBytes } from './byteStreams';
+import { deferRejection, type ReadBytes } from './byteStreams';
 
 // docs/security.md specifies this format.
 
@@ -29,13 +29,30 @@ function createAdditionalData(
   return concatBytes([header, encodeUint32(chunkIndex), finalFlag, encodeUtf8(name)]);
 }
 
-/** The final chunk is the first one shorter than `chunkBytes`, so it can be empty. */
-async function* splitIntoChunks(readBytes: ReadBytes, chunkBytes: number) {
+interface Chunk {
+  bytes: Uint8Array;
+  chunkIndex: number;
+  /** The final chunk is the first one shorter than `chunkBytes`, so it can be empty. */
+  isFinal: boolean;
+}
+
+/** Yields the results in order. Each chunk is read and started while the previous one is pending. */
+async function* transformChunks(
+  readBytes: ReadBytes,
+  chunkBytes: number,
+  transform: (chunk: Chunk) => Promise<Uint8Array>,
+): AsyncGenerator<Uint8Array, void> {
+  let previousResult: Promise<Uint8Array> | undefined;
   for (let chunkIndex = 0; ; chunkIndex++) {
     const bytes = await readBytes(chunkBytes);
     const isFinal = bytes.length < chunkBytes;
-    yield { bytes, chunkIndex, isFinal };
-    if (isFinal) return;
+    const result = deferRejection(transform({ bytes, chunkIndex, isFinal }));
+    if (previousResult) yield await previousResult;
+    if (isFinal) {
+      yield await result;
+      return;
+    }
+    previousResult = result;
   }
 }
 
@@ -49,10 +66,9 @@ export async function* encryptChunks(
   const header = concatBytes([HEADER_PREFIX, await cipher.getRandomBytes(STREAM_ID_BYTES)]);
   yield header;
 
-  const chunks = prefetchItems(splitIntoChunks(readPlaintext, CHUNK_BYTES));
-  for await (const { bytes, chunkIndex, isFinal } of chunks) {
-    yield await key.encrypt(bytes, createAdditionalData(header, chunkIndex, isFinal, name));
-  }
+  yield* transformChunks(readPlaintext, CHUNK_BYTES, ({ bytes, chunkIndex, isFinal }) =>
+    key.encrypt(bytes, createAdditionalData(header, chunkIndex, isFinal, name)),
+  );
 }
 
 /** Yields each plaintext chunk once it is authenticated. Throws `UnreadableFileError`. */
@@ -66,16 +82,16 @@ export async function* decryptChunks(
     throw new UnreadableFileError(`${name} has no version ${FORMAT_VERSION} header`);
   }
 
-  const chunks = prefetchItems(splitIntoChunks(readCiphertext, ENCRYPTED_CHUNK_BYTES));
-  for await (const { bytes, chunkIndex, isFinal } of chunks) {
+  async function decryptChunk({ bytes, chunkIndex, isFinal }: Chunk): Promise<Uint8Array> {
     if (bytes.length < NONCE_AND_TAG_BYTES) {
       throw new UnreadableFileError(`${name} is truncated at chunkIndex ${chunkIndex}`);
     }
-    yield await key
-      .decrypt(bytes, createAdditionalData(header, chunkIndex, isFinal, name))
-      .catch((cause: unknown) => {
-        const message = `chunkIndex ${chunkIndex} failed authentication in ${name}`;
-        throw new UnreadableFileError(message, { cause });
-      });
+    try {
+      return await key.decrypt(bytes, createAdditionalData(header, chunkIndex, isFinal, name));
+    } catch (cause) {
+      const message = `chunkIndex ${chunkIndex} failed authentication in ${name}`;
+      throw new UnreadableFileError(message, { cause });
+    }
   }
+  yield* transformChunks(readCiphertext, ENCRYPTED_CHUNK_BYTES, decryptChunk);
 }

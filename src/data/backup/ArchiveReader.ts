@@ -96,12 +96,7 @@ export async function readArchive<Result>(
     const readBackupBytes = createFileSource(reader, options);
     const key = await deriveArchiveKey(cipher, await readHeader(cipher, readBackupBytes), code);
     const chunks = decryptChunks(key, ARCHIVE_NAME, readBackupBytes);
-    try {
-      return await read(new ArchiveReader(createIteratorSource(chunks), reader.sizeBytes));
-    } finally {
-      // Ends a prefetched read before the file closes.
-      await chunks.return();
-    }
+    return await read(new ArchiveReader(createIteratorSource(chunks), reader.sizeBytes));
   } catch (error) {
     if (!(error instanceof UnreadableFileError)) throw error;
     throw new BackupError('damaged', error.message, { cause: error });

@@ -3,7 +3,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useThumbnailUri } from '@/data/evidence/evidenceHooks';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
-import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -12,31 +11,20 @@ import { useColors } from '@/ui/useColors';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useIsLocked } from '@/ui/useIsLocked';
 
-import { formatDuration } from './formatItem';
+import { formatDuration, getNoteExcerpt } from './formatItem';
 import { kindIcons } from './kindIcons';
 
-/** More than four lines hold, so that the text layout never measures a whole note. */
-const NOTE_PREVIEW_LENGTH = 200;
-
 function Placeholder({ item }: { item: EvidenceItem }) {
-  const { t } = useI18n();
   const isLargeText = useIsLargeText();
   const { foreground } = tones[item.category];
   if (item.noteText !== null && !isLargeText) {
     return (
       <Text variant="secondary" color={foreground} numberOfLines={4} style={styles.note}>
-        {item.noteText.slice(0, NOTE_PREVIEW_LENGTH)}
+        {getNoteExcerpt(item.noteText)}
       </Text>
     );
   }
-  return (
-    <>
-      <Icon icon={kindIcons[item.kind]} color={foreground} size={34} />
-      <Text variant="label" color={foreground}>
-        {t(`evidence.kinds.${item.kind}`)}
-      </Text>
-    </>
-  );
+  return <Icon icon={kindIcons[item.kind]} color={foreground} size={40} />;
 }
 
 /** The decrypted preview of an item, or a placeholder in the color of its category. */
@@ -76,7 +64,7 @@ export function Thumbnail({ item, style }: { item: EvidenceItem; style: StylePro
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   note: { alignSelf: 'stretch', paddingHorizontal: spacing.md },
   play: { padding: spacing.md, borderRadius: radius.pill, opacity: 0.8 },
   duration: {

@@ -6,9 +6,15 @@ import { MEGABYTE } from '@/data/evidence/inspectFile';
 import type { I18n } from '@/i18n/getI18n';
 
 const KILOBYTE = 1024;
+/** Fills a tile, so that neither the text layout nor a screen reader gets a whole note. */
+const NOTE_EXCERPT_LENGTH = 120;
 
 export function formatDuration(durationSec: number): string {
   return Duration.fromObject({ seconds: durationSec }).toFormat('m:ss');
+}
+
+export function getNoteExcerpt(noteText: string): string {
+  return noteText.slice(0, NOTE_EXCERPT_LENGTH);
 }
 
 function formatSize({ t }: I18n, sizeBytes: number): string {

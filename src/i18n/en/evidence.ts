@@ -15,6 +15,7 @@ export const evidence = {
   rentRecord: { title: 'Rent record', subtitle: 'What was due and what you paid' },
   kinds: { photo: 'Photo', video: 'Video', pdf: 'PDF', note: 'Note' },
   defaultTitles: { photo: 'Photo {{number}}', video: 'Video {{number}}', pdf: 'PDF {{number}}' },
+  tileDetails: '{{kind}} · {{date}}',
   addedOn: 'Added {{date}}',
   empty: {
     rent: {

@@ -17,6 +17,7 @@ export const evidence: typeof english = {
   rentRecord: { title: 'Registro de renta', subtitle: 'Lo que debía y lo que pagó' },
   kinds: { photo: 'Foto', video: 'Video', pdf: 'PDF', note: 'Nota' },
   defaultTitles: { photo: 'Foto {{number}}', video: 'Video {{number}}', pdf: 'PDF {{number}}' },
+  tileDetails: '{{kind}} · {{date}}',
   addedOn: 'Se agregó el {{date}}',
   empty: {
     rent: {

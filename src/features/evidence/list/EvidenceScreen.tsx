@@ -2,10 +2,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { EvidenceCategory } from '@/content/types';
 import { useCategoryItems } from '@/data/evidence/evidenceHooks';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import { useI18n } from '@/i18n/useI18n';
@@ -15,6 +14,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { spacing } from '@/ui/tokens';
 import { useIsLargeText } from '@/ui/useIsLargeText';
+import { usePageLimit } from '@/ui/usePageLimit';
 
 import { useCategoryParam } from '../useCategoryParam';
 import { EmptyCategory } from './EmptyCategory';
@@ -25,18 +25,6 @@ import { UnsavedWorkBanners } from './UnsavedWorkBanners';
 const FIRST_PAGE_SIZE = 16;
 /** In points. Tiles beyond it are not mounted, so their thumbnails are not decrypted. */
 const DRAW_DISTANCE = 80;
-
-/** Doubling the limit keeps the rows read during a scroll linear in the rows shown. */
-function usePagedItems(category: EvidenceCategory) {
-  const [page, setPage] = useState({ category, limit: FIRST_PAGE_SIZE });
-  const limit = page.category === category ? page.limit : FIRST_PAGE_SIZE;
-  if (page.category !== category) setPage({ category, limit });
-  const items = useCategoryItems(category, limit);
-  function loadNextPage() {
-    if (items.length === limit) setPage({ category, limit: 2 * limit });
-  }
-  return { items, loadNextPage };
-}
 
 function RentRecordRow() {
   const { t } = useI18n();
@@ -63,7 +51,8 @@ export function EvidenceScreen() {
   const router = useRouter();
   const isLargeText = useIsLargeText();
   const category = useCategoryParam();
-  const { items, loadNextPage } = usePagedItems(category);
+  const { limit, loadNextPage } = usePageLimit(FIRST_PAGE_SIZE);
+  const items = useCategoryItems(category, limit);
   const listRef = useRef<FlashListRef<EvidenceItem>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [category]);
 
@@ -86,7 +75,7 @@ export function EvidenceScreen() {
         keyExtractor={(item) => item.id}
         numColumns={isLargeText ? 1 : 2}
         drawDistance={DRAW_DISTANCE}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(items.length)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
-import { formatItemDate } from '../formatItem';
+import { formatDuration, formatItemDate, getNoteExcerpt } from '../formatItem';
 import { Thumbnail } from '../Thumbnail';
 
 export const TILE_MARGIN = 6;
@@ -18,35 +18,40 @@ export const TILE_MARGIN = 6;
 export function EvidenceTile({ item }: { item: EvidenceItem }) {
   const i18n = useI18n();
   const router = useRouter();
-  const dateText = formatItemDate(i18n, item);
+  const { title, durationSec, noteText } = item;
+  const kind = i18n.t(`evidence.kinds.${item.kind}`);
+  const date = formatItemDate(i18n, item);
   return (
     <Touchable
       accessibilityLabel={joinSentences([
-        item.title,
-        i18n.t(`evidence.kinds.${item.kind}`),
-        dateText,
+        title,
+        kind,
+        date,
+        durationSec === null ? undefined : formatDuration(durationSec),
+        noteText === null ? undefined : getNoteExcerpt(noteText),
       ])}
       onPress={() => router.navigate(`/evidence/${item.id}`)}
       style={[useCardStyle(), styles.tile]}
     >
+      <Column style={styles.caption}>
+        <Text variant="secondary" weight="semibold" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="label" weight="regular" color="textSecondary">
+          {i18n.t('evidence.tileDetails', { kind, date })}
+        </Text>
+      </Column>
       {/* TalkBack would stop on the image and repeat the tile's title. */}
       <View aria-hidden>
         <Thumbnail item={item} style={styles.thumbnail} />
       </View>
-      <Column style={styles.caption}>
-        <Text variant="secondary" weight="semibold" numberOfLines={3}>
-          {item.title}
-        </Text>
-        <Text variant="label" weight="regular" color="textSecondary">
-          {dateText}
-        </Text>
-      </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, margin: TILE_MARGIN, overflow: 'hidden' },
+  // Reversed, so that the title comes first in reading order, as it does in the label.
+  tile: { flexDirection: 'column-reverse', flexGrow: 1, margin: TILE_MARGIN, overflow: 'hidden' },
   thumbnail: { height: 122 },
-  caption: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  caption: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: 10 },
 });

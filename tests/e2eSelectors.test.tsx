@@ -77,7 +77,7 @@ const SCREEN_STATES = {
   dateForm: () => renderRoute('/dates/new'),
   async dateFormWithPastReminder() {
     await renderHearing({ date: '2027-01-12', reminderLeadDays: 7 });
-    await pressButton(/^Hearing/);
+    await pressButton(/Hearing\./);
   },
   async dateFormWithDeniedPermissions() {
     await renderRoute('/dates/new', {}, DENIED_PERMISSIONS);

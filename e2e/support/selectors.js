@@ -99,14 +99,14 @@ const selectors = {
     },
   },
   datesWithReminder: {
-    row: { label: /^Hearing\. .+\. From papers\. Reminder 3 days before$/ },
+    row: { label: /^.*Hearing\. .+ · From papers\. Reminder 3 days before\. Confirm with clerk$/ },
     unconfirmedBadge: { text: 'Confirm with clerk' },
   },
   datesWithoutReminder: {
-    row: { label: /^Hearing\. .+\. From papers$/ },
+    row: { label: /^.*Hearing\. .+ · From papers\. Confirm with clerk$/ },
   },
   datesWithDeniedReminder: {
-    row: { label: /^Hearing\. .+\. From papers\. Reminder is not set yet$/ },
+    row: { label: /^.*Hearing\. .+ · From papers\. Reminder is not set yet\. Confirm with clerk$/ },
   },
   emptyEvidence: {
     repairsSegment: { text: 'Repairs' },

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 
 interface CheckboxProps {
   label: string;
@@ -21,6 +22,7 @@ interface CheckboxProps {
 export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps) {
   const colors = useColors();
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   const boxStyle = isChecked
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
@@ -33,7 +35,7 @@ export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps
         haptics.play('selection');
         onChange(!isChecked);
       }}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.centered]}
     >
       <View style={[styles.box, boxStyle]}>
         {isChecked && <Icon icon={Check} color="onPrimary" size={20} />}
@@ -45,6 +47,7 @@ export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
+  centered: { alignItems: 'center' },
   label: { flex: 1, justifyContent: 'center' },
   box: {
     width: 28,

@@ -7,7 +7,11 @@ export function NativeHeader({ title }: { title: string }) {
   const canGoBack = useCanGoBack();
   // Each new `options` object renders the whole navigator again.
   const options = useMemo<NativeStackNavigationOptions>(
-    () => (canGoBack ? { title } : { title, headerLeft: () => <CloseButton /> }),
+    () => ({
+      title,
+      headerTitleAlign: 'center',
+      ...(!canGoBack && { headerLeft: () => <CloseButton /> }),
+    }),
     [canGoBack, title],
   );
   return <Stack.Screen options={options} />;

@@ -29,7 +29,6 @@ export function useStackOptions() {
     }
     const headerOptions: NativeStackNavigationOptions = {
       title: '',
-      headerTitleAlign: 'center',
       headerShadowVisible: false,
       headerBackButtonDisplayMode: 'minimal',
       headerBackTitle: t('common.back'),
@@ -44,12 +43,11 @@ export function useStackOptions() {
     };
     if (isLargeText) {
       // Android's own title follows the text size without a limit, and is then cut short.
-      headerOptions.headerTitle = ({ children }) =>
-        children !== '' && (
-          <Heading variant="headerTitle" align="center">
-            {children}
-          </Heading>
-        );
+      headerOptions.headerTitle = ({ children }) => (
+        <Heading variant="headerTitle" align="center">
+          {children}
+        </Heading>
+      );
     }
     if (!route.name.startsWith('(modals)/')) return headerOptions;
     return { ...headerOptions, presentation: 'modal', headerLeft: () => <CloseButton /> };

@@ -11,8 +11,6 @@ export interface MediaViewProps {
 
 export interface ImageViewProps extends MediaViewProps {
   contentFit: 'cover' | 'contain';
-  /** Decodes at full resolution, for an image that can be zoomed. */
-  isFullResolution?: boolean;
   onLoad?: (size: { width: number; height: number }) => void;
 }
 

@@ -166,3 +166,18 @@ test('a photo taken before the process was killed is saved at the next launch', 
   expect(screen.getByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
   expect(findPlaintextUris(services, photo)).toEqual([]);
 });
+
+test('a photo that a launch has no space to save is kept for another attempt', async () => {
+  const services = await openAddSheet();
+  jest.spyOn(services.fileSystem, 'getSha256').mockRejectedValueOnce(new Error('EIO'));
+  await chooseSource(services, 'Take photo', [photo]);
+  await screen.findByText("Couldn't save, try again");
+  services.fileSystem.availableBytes = 100;
+  await relaunchApp({ services });
+  services.fileSystem.availableBytes = null;
+
+  await pressButton('Save your photo');
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Saved and encrypted')).toBeOnTheScreen();
+});

@@ -41,13 +41,12 @@ export async function launchApp(services: PlatformServices): Promise<LaunchResul
   if (isDeletionPending(services.fileSystem)) return deleteAllAndLaunch(services, null);
 
   const result = await openAndInitialize(services);
-  if (!result.storage) {
-    // The pickers' files stay, so that a later launch can still recover an interrupted capture.
+  if (!result.storage || !(await recoverInterruptedCapture(services, result.storage))) {
+    // The pickers' files stay, so that a later attempt can still save an interrupted capture.
     await deleteDerivedFiles(services);
     return result;
   }
 
-  await recoverInterruptedCapture(services, result.storage);
   // Ends before any screen mounts, so it cannot delete a file that a screen is using.
   await deleteAllTemporaryFiles(services);
   return result;

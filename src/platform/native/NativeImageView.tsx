@@ -4,7 +4,7 @@ import type { ImageStyle, StyleProp } from 'react-native';
 import type { ImageViewProps } from '../views';
 
 export function NativeImageView(props: ImageViewProps) {
-  const { uri, accessibilityLabel, style, contentFit, isFullResolution, onLoad, onError } = props;
+  const { uri, accessibilityLabel, style, contentFit, onLoad, onError } = props;
   return (
     <Image
       source={{ uri }}
@@ -13,7 +13,6 @@ export function NativeImageView(props: ImageViewProps) {
       // A recycled list row must not show the previous row's image while this one loads.
       recyclingKey={uri}
       contentFit={contentFit}
-      allowDownscaling={!isFullResolution}
       accessible={accessibilityLabel !== ''}
       role="img"
       accessibilityLabel={accessibilityLabel}

@@ -17,7 +17,7 @@ export function NativeVideoView({ uri, accessibilityLabel, style, onError }: Med
       fullscreenOptions={{ enable: false }}
       // A surface view draws outside the view hierarchy, so it ignores screen transitions.
       surfaceType="textureView"
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       style={style}
     />
   );

@@ -1,14 +1,10 @@
 import { DateTime } from 'luxon';
 import { useEffect, useState } from 'react';
 
+import { getLocalDate } from '@/i18n/localDateTime';
 import { useServices } from '@/platform/useServices';
 
 const TODAY_REFRESH_INTERVAL_MS = 60_000;
-
-/** Returns the `YYYY-MM-DD` date of `timeMs` in the phone's time zone. */
-export function getLocalDate(timeMs: number): string {
-  return DateTime.fromMillis(timeMs).toFormat('yyyy-MM-dd');
-}
 
 /** For display text such as "In 10 days". No date is derived from it. */
 export function countDaysBetween(startDate: string, endDate: string): number {

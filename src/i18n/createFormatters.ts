@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+import { getLocalDate, getLocalTime } from './localDateTime';
+
 /** Returns formatters for `YYYY-MM-DD` dates, `HH:mm` times and integer cents. */
 export function createFormatters(locale: string) {
   function createDateTimeFormatter(options: Intl.DateTimeFormatOptions) {
@@ -43,13 +45,10 @@ export function createFormatters(locale: string) {
     /** 9:00 AM */
     time: formatTime,
     /** The parts of an instant, in the phone's time zone. */
-    timestamp: (timeMs: number) => {
-      const dateTime = DateTime.fromMillis(timeMs);
-      return {
-        date: formatDate(dateTime.toFormat('yyyy-MM-dd')),
-        time: formatTime(dateTime.toFormat('HH:mm')),
-      };
-    },
+    timestamp: (timeMs: number) => ({
+      date: formatDate(getLocalDate(timeMs)),
+      time: formatTime(getLocalTime(timeMs)),
+    }),
     /** $1,250.00 */
     amount: (cents: number) => {
       currencyFormat ??= new Intl.NumberFormat(locale, { style: 'currency', currency: 'USD' });

@@ -5,7 +5,6 @@ import { openPreview } from '../support/openPreview';
 import { auditScreen } from './auditScreen';
 
 const SETTLE_DURATION_MS = 400;
-const SAFE_AREA_INSETS = { top: 32, bottom: 16 };
 const MAX_IMAGE_HEIGHT = 3200;
 
 /** Returns the height that the tallest scroll view needs beyond what it has. */
@@ -42,8 +41,6 @@ export function captureScreen(
   { path, act = undefined, isMain = false, isFullHeight = false, ...options },
 ) {
   async function reachState(page, query) {
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await openPreview(page, path, { ...options, ...query });
     await act?.(page, getI18n(query.language).t);
   }

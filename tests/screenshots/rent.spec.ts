@@ -22,22 +22,17 @@ captureScreen('rent-form', {
   act: (page, t) => page.getByRole('button', { name: t('rent.kinds.refused') }).click(),
 });
 
-captureScreen('rent-form-receipts', {
-  ...SAMPLE,
-  path: '/rent/entry',
-  isFullHeight: true,
-  async act(page, t) {
-    await page.getByRole('radio', { name: t('rent.form.kinds.paid') }).click();
-    await page.getByRole('button', { name: t('rent.receipt.label') }).click();
-  },
-});
-
-captureScreen('rent-form-methods', {
-  ...SAMPLE,
-  path: '/rent/entry',
-  isFullHeight: true,
-  async act(page, t) {
-    await page.getByRole('radio', { name: t('rent.form.kinds.paid') }).click();
-    await page.getByRole('button', { name: t('rent.form.method') }).click();
-  },
-});
+for (const [name, labelKey] of [
+  ['rent-form-methods', 'rent.form.method'],
+  ['rent-form-receipts', 'rent.receipt.label'],
+] as const) {
+  captureScreen(name, {
+    ...SAMPLE,
+    path: '/rent/entry',
+    isFullHeight: true,
+    async act(page, t) {
+      await page.getByRole('radio', { name: t('rent.form.kinds.paid') }).click();
+      await page.getByRole('button', { name: t(labelKey) }).click();
+    },
+  });
+}

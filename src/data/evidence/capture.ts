@@ -1,5 +1,6 @@
 import type { EvidenceCategory } from '@/content/types';
 import { getI18n, selectLanguage } from '@/i18n/getI18n';
+import { getLocalDate } from '@/i18n/localDateTime';
 import type { PickResult } from '@/platform/mediaServices';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import type { Database } from '@/platform/storageServices';
@@ -8,7 +9,6 @@ import type { CaseStorage } from '@/storage/openCaseStorage';
 import { runCleanup } from '@/storage/runCleanup';
 import { deleteListedFiles } from '@/storage/temporaryFiles';
 
-import { getLocalDate } from '../calendarDate';
 import { getSettings } from '../settings/settingsRepository';
 import { deleteDraft, findDraft, saveDraft } from './draftsRepository';
 import { readFileType } from './fileTypes';

@@ -184,6 +184,28 @@ describe('calendar events', () => {
   });
 });
 
+describe('a date added on Dates', () => {
+  const ADDED_DATE = { ...HEARING, id: 'added', isHearing: false };
+
+  test.each([
+    ['hearing', 'added'],
+    ['Audiencia', 'added'],
+    ['Hearing test at the clinic', undefined],
+  ])('with the label %j makes the hearing id %j', async (label, expectedId) => {
+    await saveKeyDate(context, { ...ADDED_DATE, label });
+
+    expect(findHearing(context.db)?.id).toBe(expectedId);
+  });
+
+  test('does not become a second hearing', async () => {
+    await saveKeyDate(context, HEARING);
+
+    await saveKeyDate(context, ADDED_DATE);
+
+    expect(listKeyDates(context.db).filter(({ isHearing }) => isHearing)).toHaveLength(1);
+  });
+});
+
 describe('saveHearing', () => {
   test('creates an unconfirmed date from the papers with a 1-day reminder', async () => {
     await saveHearing(context, { date: '2027-01-21', time: '09:00' });

@@ -11,6 +11,8 @@ import {
 import { DEFAULT_REMINDER_LEAD_DAYS, isReminderUpcoming } from './reminders';
 import { syncReminders } from './syncReminders';
 
+const HEARING_LABEL_PATTERN = /^(hearing|audiencia)( \(hearing\))?$/i;
+
 export type KeyDateInput = Omit<KeyDate, 'id' | 'caseId' | 'notificationId' | 'calendarEventId'> & {
   /** Absent for a new date. */
   id?: string;
@@ -91,6 +93,8 @@ export async function saveKeyDate(
   const keyDate: KeyDate = {
     ...fields,
     id: id ?? services.cipher.createUuid(),
+    // Otherwise Case details would show no hearing, and invite the tenant to enter it twice.
+    isHearing: fields.isHearing || (HEARING_LABEL_PATTERN.test(fields.label) && !findHearing(db)),
     caseId: getCaseRow(db).id,
     notificationId: null,
     calendarEventId: previous?.calendarEventId ?? null,

@@ -1,10 +1,10 @@
 import { and, gt, isNotNull, notInArray, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 
+import { getLocalDate } from '@/i18n/localDateTime';
 import type { Database } from '@/platform/storageServices';
 import { keyDates } from '@/storage/schema';
 
-import { getLocalDate } from '../calendarDate';
 import { formatKeyDateTime } from './formatKeyDateTime';
 import type { KeyDateContext } from './KeyDateContext';
 import { findKeyDate, updateKeyDate } from './keyDatesRepository';

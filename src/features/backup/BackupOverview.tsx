@@ -58,7 +58,7 @@ export function BackupOverview({ failure, onStart }: BackupOverviewProps) {
   const { t } = useI18n();
   const router = useRouter();
   const isCodeConfirmed = useBackupState()?.isCodeConfirmed === true;
-  const showCode = () => router.push('/backup/code');
+  const showCode = () => router.navigate('/backup/code');
 
   const footer = isCodeConfirmed ? (
     <Button

@@ -28,7 +28,7 @@ export function UnreadableItems({ items }: { items: WrittenBackup['unreadableIte
             icon={FileX}
             tone="warning"
             title={title}
-            onPress={() => router.push({ pathname: '/evidence/[id]', params: { id } })}
+            onPress={() => router.navigate({ pathname: '/evidence/[id]', params: { id } })}
           />
         ))}
       </CardList>

@@ -87,7 +87,7 @@ export const DateRow = memo(function DateRow({
         status,
         isPast && t('dates.past'),
       ])}
-      onPress={() => router.push(`/dates/${id}`)}
+      onPress={() => router.navigate(`/dates/${id}`)}
       style={[useCardStyle(), styles.row]}
     >
       {!isLargeText && <DateTile month={month} dayOfMonth={dayOfMonth} isPast={isPast} />}

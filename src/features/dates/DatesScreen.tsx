@@ -46,11 +46,15 @@ export function DatesScreen() {
     ...(pastDates.length > 0 ? [t('dates.past'), ...pastDates] : []),
     ...(upcomingDates.length > 0 ? [t('dates.upcoming'), ...upcomingDates] : []),
   ];
-  const addAction = { label: t('dates.add'), icon: Plus, onPress: () => router.push('/dates/new') };
+  const addAction = {
+    label: t('dates.add'),
+    icon: Plus,
+    onPress: () => router.navigate('/dates/new'),
+  };
   const clerkAction = {
     label: t('guidance.clerk.title'),
     icon: MessageCircleQuestionMark,
-    onPress: () => router.push('/guidance/clerk'),
+    onPress: () => router.navigate('/guidance/clerk'),
   };
 
   const header = (

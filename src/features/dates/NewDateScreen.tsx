@@ -1,3 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { useI18n } from '@/i18n/useI18n';
 
 import { DateForm } from './DateForm';
@@ -5,5 +7,8 @@ import { NEW_DATE_VALUES } from './dateFormValues';
 
 export function NewDateScreen() {
   const { t } = useI18n();
-  return <DateForm title={t('dates.form.addTitle')} defaultValues={NEW_DATE_VALUES} />;
+  const source = useLocalSearchParams().source === 'clerk' ? 'clerk' : NEW_DATE_VALUES.source;
+  return (
+    <DateForm title={t('dates.form.addTitle')} defaultValues={{ ...NEW_DATE_VALUES, source }} />
+  );
 }

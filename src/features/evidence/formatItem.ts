@@ -1,6 +1,6 @@
 import { Duration } from 'luxon';
 
-import { getLocalDate } from '@/data/calendarDate';
+import { getLocalDate } from '@/i18n/localDateTime';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import { MEGABYTE } from '@/data/evidence/inspectFile';
 import type { I18n } from '@/i18n/getI18n';

@@ -31,7 +31,7 @@ export function ClerkScreen() {
         <Button
           label={t('guidance.clerk.addDate')}
           icon={CalendarPlus}
-          onPress={() => router.navigate('/dates/new')}
+          onPress={() => router.navigate('/dates/new?source=clerk')}
         />
       }
     >

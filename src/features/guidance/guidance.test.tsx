@@ -95,3 +95,11 @@ test('the clerk script leads to the court entries', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Court' })).toBeChecked();
 });
+
+test('a date added from the clerk script has the clerk as its source', async () => {
+  await renderRoute('/guidance/clerk');
+
+  await pressButton('Add a date I was told');
+
+  expect(await screen.findByRole('radio', { name: 'Told by clerk' })).toBeChecked();
+});

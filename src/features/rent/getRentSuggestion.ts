@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
 import type { RentEntry } from '@/data/rent/rentRepository';
+import { formatIsoDate } from '@/i18n/localDateTime';
 
 /** A suggestion depends on this many of the latest entries due, and as many of the others. */
 export const HISTORY_ENTRY_COUNT = 2;
@@ -38,7 +39,7 @@ function suggestRepeat(
   const lastDate = skippedDate > source.date ? skippedDate : source.date;
   const monthEnd = parseDate(lastDate).plus({ months: 1 }).endOf('month');
   const day = Math.min(getUsualDay(source, series.at(-2)), monthEnd.day);
-  return { kind, date: monthEnd.set({ day }).toFormat('yyyy-MM-dd'), source };
+  return { kind, date: formatIsoDate(monthEnd.set({ day })), source };
 }
 
 /** Returns the earliest monthly repeat up to `today`. Each series in `entries` is oldest first. */

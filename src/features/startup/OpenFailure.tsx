@@ -74,7 +74,7 @@ export function OpenFailure({ failure }: { failure: StorageFailure }) {
               icon={ArchiveRestore}
               title={t('startup.restore.title')}
               subtitle={t('startup.restore.subtitle')}
-              onPress={() => router.push('/restore')}
+              onPress={() => router.navigate('/restore')}
             />
             <ListRow
               icon={Trash}

@@ -1,11 +1,11 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { getLocalDate } from '@/i18n/localDateTime';
 import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
 
@@ -44,9 +44,7 @@ export function FormDateTimeField<Values extends FieldValues>({
   const value = field.value as string | null;
   const isDate = mode === 'date';
   const formatValue = isDate ? format.weekdayDate : format.time;
-  const initialValue = isDate
-    ? DateTime.fromMillis(clock.getTimeMs()).toFormat('yyyy-MM-dd')
-    : INITIAL_PICKER_TIME;
+  const initialValue = isDate ? getLocalDate(clock.getTimeMs()) : INITIAL_PICKER_TIME;
   const pickerValue = value ?? initialValue;
 
   function confirmPickerValue() {

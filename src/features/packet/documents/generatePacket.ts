@@ -1,7 +1,7 @@
-import { getLocalDate } from '@/data/calendarDate';
 import { getCase } from '@/data/case/caseRepository';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import { findHearing } from '@/data/key-dates/keyDatesRepository';
+import { getLocalDate } from '@/i18n/localDateTime';
 import type { TaskOptions } from '@/storage/cancellation';
 
 import type {

@@ -1,9 +1,9 @@
 import { getStateContent } from '@/content/loadContent';
 import { getAnswers } from '@/data/answers/answersRepository';
-import { getLocalDate } from '@/data/calendarDate';
 import { getCase } from '@/data/case/caseRepository';
 import { listEvidenceItems } from '@/data/evidence/evidenceRepository';
 import { listKeyDates } from '@/data/key-dates/keyDatesRepository';
+import { getLocalDate } from '@/i18n/localDateTime';
 import type { TaskOptions } from '@/storage/cancellation';
 import { runCleanups } from '@/storage/runCleanup';
 import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';

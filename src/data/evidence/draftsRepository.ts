@@ -4,6 +4,7 @@ import type { EvidenceCategory } from '@/content/types';
 import type { Database } from '@/platform/storageServices';
 import { drafts } from '@/storage/schema';
 
+import type { PacketDraft } from '../packet/packetDraft';
 import type { EvidenceFormValues } from './evidenceForm';
 
 /** Exists from the moment that the camera opens until the photo is saved or discarded. */
@@ -24,6 +25,7 @@ export type FormDraftKey = `evidenceForm:${string}`;
 export type DraftValues = Record<FormDraftKey, EvidenceFormValues> & {
   pendingCapture: PendingCapture;
   captureNotice: CaptureNotice;
+  packet: PacketDraft;
 };
 
 export type DraftKey = keyof DraftValues;

@@ -1,9 +1,6 @@
-import { eq } from 'drizzle-orm';
-
 import type { Database } from '@/platform/storageServices';
-import { drafts } from '@/storage/schema';
 
-const DRAFT_KEY = 'packet';
+import { findDraft, saveDraft } from '../evidence/draftsRepository';
 
 export interface PacketOptions {
   includeNotes: boolean;
@@ -27,14 +24,9 @@ const DEFAULT_DRAFT: PacketDraft = {
 };
 
 export function getPacketDraft(db: Database): PacketDraft {
-  const [row] = db.select().from(drafts).where(eq(drafts.key, DRAFT_KEY)).all();
-  return row ? (row.value as PacketDraft) : DEFAULT_DRAFT;
+  return findDraft(db, 'packet') ?? DEFAULT_DRAFT;
 }
 
 export function updatePacketDraft(db: Database, changes: Partial<PacketDraft>): void {
-  const value = { ...getPacketDraft(db), ...changes };
-  db.insert(drafts)
-    .values({ key: DRAFT_KEY, value })
-    .onConflictDoUpdate({ target: drafts.key, set: { value } })
-    .run();
+  saveDraft(db, 'packet', { ...getPacketDraft(db), ...changes });
 }

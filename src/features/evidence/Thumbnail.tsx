@@ -5,6 +5,7 @@ import { useThumbnailUri } from '@/data/evidence/evidenceHooks';
 import type { EvidenceItem } from '@/data/evidence/evidenceRepository';
 import { useServices } from '@/platform/useServices';
 import { Icon } from '@/ui/Icon';
+import { kindIcons } from '@/ui/kindIcons';
 import { Text } from '@/ui/Text';
 import { radius, spacing, tones } from '@/ui/tokens';
 import { useColors } from '@/ui/useColors';
@@ -12,7 +13,6 @@ import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useIsLocked } from '@/ui/useIsLocked';
 
 import { formatDuration, getNoteExcerpt } from './formatItem';
-import { kindIcons } from './kindIcons';
 
 function Placeholder({ item }: { item: EvidenceItem }) {
   const isLargeText = useIsLargeText();

@@ -1,7 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Video from 'lucide-react-native/icons/video';
 import { StyleSheet, View } from 'react-native';
 
 import { useThumbnailUri } from '@/data/evidence/evidenceHooks';
@@ -12,6 +8,7 @@ import { useServices } from '@/platform/useServices';
 import { Checkbox } from '@/ui/Checkbox';
 import { IconTile } from '@/ui/Icon';
 import { joinSentences } from '@/ui/joinSentences';
+import { kindIcons } from '@/ui/kindIcons';
 import { Row } from '@/ui/layout';
 import { RowTitle } from '@/ui/ListRow';
 import { radius } from '@/ui/tokens';
@@ -21,13 +18,13 @@ import { useIsLocked } from '@/ui/useIsLocked';
 import { PacketListRow } from './PacketList';
 
 const THUMBNAIL_SIZE = 48;
-const KIND_ICONS = { photo: ImageIcon, video: Video, pdf: FileText, note: NotebookPen };
 
 function Thumbnail({ item }: { item: EvidenceItem }) {
   const { ImageView } = useServices();
   const uri = useThumbnailUri(useIsLocked() ? null : item);
-  if (uri === null)
-    return <IconTile icon={KIND_ICONS[item.kind]} tone={item.category} size={THUMBNAIL_SIZE} />;
+  if (uri === null) {
+    return <IconTile icon={kindIcons[item.kind]} tone={item.category} size={THUMBNAIL_SIZE} />;
+  }
   return (
     <View aria-hidden>
       <ImageView

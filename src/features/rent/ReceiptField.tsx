@@ -9,8 +9,8 @@ import { formatItemDetails } from '@/data/packet/formatItemDetails';
 import { listLikelyReceipts } from '@/data/rent/listLikelyReceipts';
 import { useI18n } from '@/i18n/useI18n';
 import { CardList } from '@/ui/Card';
-import { categoryIcons } from '@/ui/categoryIcons';
 import { TextField } from '@/ui/form/TextField';
+import { kindIcons } from '@/ui/kindIcons';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
@@ -49,7 +49,7 @@ function ReceiptChoices({ date, onChoose }: { date: string; onChoose: (itemId: s
               key={item.id}
               title={item.title}
               subtitle={formatItemDetails(item, i18n)}
-              icon={categoryIcons[item.category]}
+              icon={kindIcons[item.kind]}
               tone={item.category}
               onPress={() => onChoose(item.id)}
             />

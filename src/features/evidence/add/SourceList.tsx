@@ -5,9 +5,9 @@ import Images from 'lucide-react-native/icons/images';
 import type { EvidenceCategory } from '@/content/types';
 import { useI18n } from '@/i18n/useI18n';
 import { CardList } from '@/ui/Card';
+import { kindIcons } from '@/ui/kindIcons';
 import { ListRow } from '@/ui/ListRow';
 
-import { kindIcons } from '../kindIcons';
 import type { FileSource } from './useAddEvidence';
 
 const SOURCES = [

@@ -6,11 +6,11 @@ import { useDeleteDraft, useDraft } from '@/data/evidence/draftHooks';
 import { type CaptureNotice, getFormDraftKey } from '@/data/evidence/draftsRepository';
 import { useI18n } from '@/i18n/useI18n';
 import { Banner, ErrorBanner } from '@/ui/Banner';
+import { kindIcons } from '@/ui/kindIcons';
 import { Column } from '@/ui/layout';
 import { useAction } from '@/ui/useAction';
 
 import { useAddStep } from '../add/useAddStep';
-import { kindIcons } from '../kindIcons';
 import { ImportBanner } from './ImportBanner';
 
 function CaptureNoticeBanner({ itemId }: Pick<CaptureNotice, 'itemId'>) {

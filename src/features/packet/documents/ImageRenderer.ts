@@ -3,6 +3,7 @@ import { getFileType } from '@/data/evidence/fileTypes';
 import type { JpegImage } from '@/platform/mediaServices';
 import { type TaskOptions, throwIfCancelled } from '@/storage/cancellation';
 import { assertFreeSpace } from '@/storage/freeSpace';
+import { runCleanup } from '@/storage/runCleanup';
 import { createTemporaryFile, deleteTemporaryFile } from '@/storage/temporaryFiles';
 
 import type { DocumentContext } from '../documentTypes';
@@ -13,6 +14,9 @@ import { getEncryptedPath } from './getEncryptedPath';
 export class ImageRenderer {
   private readonly prefetchedImagesById = new Map<string, Promise<JpegImage | null>>();
   private previousDecoding: Promise<unknown> = Promise.resolve();
+  /** The prefix of every decrypted file, so that they share one temporary directory. */
+  private baseUri: string | undefined;
+  private fileCount = 0;
 
   constructor(
     private readonly context: DocumentContext,
@@ -40,9 +44,17 @@ export class ImageRenderer {
     return image;
   }
 
-  /** Resolves once the plaintext of every prefetched photo is deleted. */
-  async waitUntilIdle(): Promise<void> {
+  /** Waits for the prefetched photos and deletes the temporary directory. */
+  async close(): Promise<void> {
     await Promise.allSettled(this.prefetchedImagesById.values());
+    const { baseUri, context } = this;
+    if (baseUri) await runCleanup(() => deleteTemporaryFile(context.services, baseUri));
+  }
+
+  private createFileUri({ mimeType }: EvidenceItem): string {
+    this.baseUri ??= createTemporaryFile(this.context.services, 'exhibit', 'source');
+    this.fileCount += 1;
+    return `${this.baseUri}.${this.fileCount}.${getFileType(mimeType).extension}`;
   }
 
   private async decryptAndDecode(
@@ -52,7 +64,7 @@ export class ImageRenderer {
     const { services, storage } = this.context;
     const { signal } = this;
     assertFreeSpace(services.fileSystem, item.sizeBytes ?? 0);
-    const uri = createTemporaryFile(services, item.id, getFileType(item.mimeType).extension);
+    const uri = this.createFileUri(item);
     try {
       await storage.files.exportFile(getEncryptedPath(item), uri, { signal, onProgress });
       // A decoded photo takes about 50 MB, so the device decodes one at a time.
@@ -60,7 +72,7 @@ export class ImageRenderer {
       this.previousDecoding = Promise.allSettled([decoding]);
       return await decoding;
     } finally {
-      deleteTemporaryFile(services, uri);
+      services.fileSystem.delete(uri);
     }
   }
 

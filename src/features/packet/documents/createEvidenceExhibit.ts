@@ -9,12 +9,14 @@ import type { PageFlow } from '../pdf/PageFlow';
 import { importPdf } from '../pdfImport/importPdf';
 import { PdfImportError } from '../pdfImport/PdfImportError';
 import { addFittedGraphic, addPhoto } from './addGraphic';
-import { english, formatCount, formatEventDate, textStyles } from './documentStyle';
+import { formatCount, formatEventDate, textStyles } from './documentStyle';
 import { createExhibit, type Exhibit } from './Exhibit';
 import { getEncryptedPath } from './getEncryptedPath';
 import type { ImageRenderer } from './ImageRenderer';
 
 const PARAGRAPH_GAP = 10;
+
+const KIND_LABELS = { photo: 'Photo', video: 'Video', pdf: 'PDF', note: 'Tenant’s note' };
 
 const SLIP_SHEET_REASONS = {
   password: 'This PDF is protected by a password, so it is not copied here.',
@@ -130,7 +132,7 @@ export async function createEvidenceExhibit(
   const exhibit = createExhibit({
     number,
     title: item.title,
-    kindLabel: item.kind === 'note' ? 'Tenant’s note' : english.t(`evidence.kinds.${item.kind}`),
+    kindLabel: KIND_LABELS[item.kind],
     dateLabel: formatEventDate(item.eventDate),
   });
   if (item.description !== null) {

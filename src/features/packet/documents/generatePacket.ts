@@ -100,7 +100,8 @@ export async function generatePacket(
     );
   } catch (error) {
     await writer.deleteFiles();
-    await imageRenderer.waitUntilIdle();
     throw error;
+  } finally {
+    await imageRenderer.close();
   }
 }

@@ -4,15 +4,17 @@ import { toByteArray } from 'base64-js';
 import { encodeUtf8 } from '@/storage/bytes';
 
 import fontFiles from './fontFiles.json';
-import { type FontMetrics, type Glyph, readFontMetrics, UNITS_PER_EM } from './readFontMetrics';
+import {
+  type FontMetrics,
+  formatHexCode,
+  type Glyph,
+  readFontMetrics,
+  UNITS_PER_EM,
+} from './readFontMetrics';
 
 const NONSYMBOLIC_FLAG = 32;
 /** The limit of one `bfchar` block in a CMap. */
 const MAX_CMAP_BLOCK_ENTRIES = 100;
-
-function formatCode(code: number): string {
-  return code.toString(16).padStart(4, '0');
-}
 
 /**
  * An embedded TrueType font whose character codes are its glyph ids. The standard PDF fonts lack
@@ -45,7 +47,9 @@ export class DocumentFont {
 
   /** Returns a hexadecimal string operand, so no character of `text` can act as PDF syntax. */
   encodeText(text: string): string {
-    return `<${Array.from(text, (character) => formatCode(this.getGlyph(character).id)).join('')}>`;
+    let hexIds = '';
+    for (const character of text) hexIds += this.getGlyph(character).hexId;
+    return `<${hexIds}>`;
   }
 
   embed(context: PDFContext): PDFRef {
@@ -106,7 +110,7 @@ export class DocumentFont {
     }
     const entries = Array.from(
       codesById,
-      ([id, code]) => `<${formatCode(id)}><${formatCode(code)}>`,
+      ([id, code]) => `<${formatHexCode(id)}><${formatHexCode(code)}>`,
     );
     const blocks: string[] = [];
     for (let index = 0; index < entries.length; index += MAX_CMAP_BLOCK_ENTRIES) {

@@ -1,13 +1,14 @@
 import { PDFContext, type PDFObject, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
 import type { FileSystem, FileWriter } from '@/platform/storageServices';
-import { encodeUtf8 } from '@/storage/bytes';
-import { createIteratorSource } from '@/storage/byteStreams';
+import { concatBytes, encodeUtf8 } from '@/storage/bytes';
 import { assertFreeSpace } from '@/storage/freeSpace';
 
 import type { Checkpoint } from './Checkpoint';
 
-const WRITE_BYTES = 1024 * 1024;
+const MAX_WRITE_BYTES = 1024 * 1024;
+/** Smaller parts are joined into one write. Larger ones are written without a copy. */
+const MIN_WRITE_BYTES = 64 * 1024;
 /** The comment's non-ASCII bytes mark the file as binary. */
 const FILE_HEADER = encodeUtf8('%PDF-1.7\n%âãÏÓ\n');
 const STREAM_START = encodeUtf8('\nstream\n');
@@ -35,6 +36,7 @@ export class PdfFileWriter {
   private readonly writer: FileWriter;
   private readonly objectOffsets: number[] = [];
   private pendingParts = [FILE_HEADER];
+  private pendingBytes = FILE_HEADER.length;
   private isOpen = true;
 
   constructor(
@@ -45,11 +47,11 @@ export class PdfFileWriter {
     this.writer = fileSystem.openWriter(uri);
   }
 
-  /** Writes the objects that were registered since the last call. */
+  /** Writes and releases the objects that were registered since the last call. */
   async flush(): Promise<void> {
     for (const [ref, object] of this.context.enumerateIndirectObjects()) {
       this.objectOffsets[ref.objectNumber - 1] = this.sizeBytes;
-      this.enqueue([
+      await this.writeParts([
         encodeUtf8(`${ref.objectNumber} 0 obj\n`),
         ...serializeObject(object),
         OBJECT_END,
@@ -57,7 +59,6 @@ export class PdfFileWriter {
       this.context.delete(ref);
       await this.checkpoint();
     }
-    await this.writePendingParts();
   }
 
   /** Completes and closes the file. Its trailer has no Info dictionary, so it has no metadata. */
@@ -70,7 +71,7 @@ export class PdfFileWriter {
       `trailer\n<< /Size ${entryCount} /Root ${catalogRef.toString()} >>`,
       `startxref\n${this.sizeBytes}\n%%EOF\n`,
     ];
-    this.enqueue([encodeUtf8(lines.join('\n'))]);
+    await this.writeParts([encodeUtf8(lines.join('\n'))]);
     await this.writePendingParts();
     this.close();
   }
@@ -81,22 +82,32 @@ export class PdfFileWriter {
     this.isOpen = false;
   }
 
-  private enqueue(parts: Uint8Array[]): void {
+  private async writeParts(parts: Uint8Array[]): Promise<void> {
     for (const part of parts) {
-      this.pendingParts.push(part);
       this.sizeBytes += part.length;
+      if (part.length >= MIN_WRITE_BYTES) {
+        await this.writePendingParts();
+        await this.appendBytes(part);
+      } else {
+        this.pendingParts.push(part);
+        this.pendingBytes += part.length;
+      }
     }
+    if (this.pendingBytes >= MIN_WRITE_BYTES) await this.writePendingParts();
   }
 
   private async writePendingParts(): Promise<void> {
-    const readBytes = createIteratorSource(this.pendingParts.values());
+    const bytes = concatBytes(this.pendingParts);
     this.pendingParts = [];
-    let bytes = await readBytes(WRITE_BYTES);
-    while (bytes.length > 0) {
-      assertFreeSpace(this.fileSystem, bytes.length);
-      await this.writer.append(bytes);
+    this.pendingBytes = 0;
+    await this.appendBytes(bytes);
+  }
+
+  private async appendBytes(bytes: Uint8Array): Promise<void> {
+    assertFreeSpace(this.fileSystem, bytes.length);
+    for (let offset = 0; offset < bytes.length; offset += MAX_WRITE_BYTES) {
+      await this.writer.append(bytes.subarray(offset, offset + MAX_WRITE_BYTES));
       await this.checkpoint();
-      bytes = await readBytes(WRITE_BYTES);
     }
   }
 }

@@ -6,6 +6,8 @@ const LAST_CHARACTER_CODE = 0xfffe;
 
 export interface Glyph {
   id: number;
+  /** `id` as a PDF string holds it. */
+  hexId: string;
   width: number;
 }
 
@@ -14,6 +16,10 @@ export interface FontMetrics {
   boundingBox: number[];
   ascent: number;
   descent: number;
+}
+
+export function formatHexCode(code: number): string {
+  return code.toString(16).padStart(4, '0');
 }
 
 function getTableOffset(view: DataView, tag: string): number {
@@ -71,7 +77,7 @@ export function readFontMetrics(fontFile: Uint8Array): FontMetrics {
   const glyphsByCharacter = new Map<string, Glyph>();
   for (const [character, id] of readGlyphIds(view)) {
     const width = readLength(hmtxOffset + 4 * Math.min(id, lastWidthIndex));
-    glyphsByCharacter.set(character, { id, width });
+    glyphsByCharacter.set(character, { id, hexId: formatHexCode(id), width });
   }
   return {
     glyphsByCharacter,

@@ -1,6 +1,6 @@
 import { captureScreen } from './captureScreen';
 
-captureScreen('home', { path: '/', case: 'sample', isMain: true, isFullHeight: true });
+captureScreen('home', { path: '/', case: 'sample', isMain: true });
 
 captureScreen('home-urgent', { path: '/', case: 'empty', state: 'CA', isMain: true });
 

@@ -4,7 +4,7 @@ const IMAGE_NAMES = [
   'home.light',
   'home-urgent.dark',
   'evidence-repairs.light',
-  'results.light',
+  'question.light',
   'help.light',
 ];
 const WIDTH = 390;

@@ -39,7 +39,10 @@ const PLATFORM_TESTS = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test that renders routes also waits for Babel to fill its cache.
+  testTimeout: 180_000,
+  // By default Jest leaves one core idle, which doubles the time on two cores.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['<rootDir>/{src,dev,tests}/**/*.test.ts?(x)']),
     createProject('android', PLATFORM_TESTS),

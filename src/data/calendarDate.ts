@@ -18,8 +18,8 @@ export function useToday(): string {
   const [today, setToday] = useState(() => getLocalDate(clock.getTimeMs()));
   useEffect(() => {
     const refreshToday = () => setToday(getLocalDate(clock.getTimeMs()));
-    const interval = setInterval(refreshToday, TODAY_REFRESH_INTERVAL_MS);
     const unsubscribe = appState.subscribe(refreshToday);
+    const interval = setInterval(refreshToday, TODAY_REFRESH_INTERVAL_MS);
     return () => {
       clearInterval(interval);
       unsubscribe();

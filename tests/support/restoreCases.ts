@@ -4,12 +4,12 @@ import { CHUNK_BYTES } from '@/storage/chunkedEncryption';
 import { insertKeyDate } from '../../dev/sample/insertKeyDate';
 import { createBackup, createPhone, insertPhoto, readCaseContents } from './backupCases';
 
-/** Returns a backup of more than one chunk, with the `contents` that restoring it must give. */
-export async function createSampleBackup() {
+/** Returns a backup, by default of more than one chunk, with the `contents` that restoring it must give. */
+export async function createSampleBackup(photoBytes = CHUNK_BYTES + 1000) {
   const phone = await createPhone(async (storage) => {
     insertKeyDate(storage.db, { label: 'Hearing', date: '2027-02-01' });
     await insertPhoto(storage, 'receipt');
-    await insertPhoto(storage, 'ceiling', CHUNK_BYTES + 1000);
+    await insertPhoto(storage, 'ceiling', photoBytes);
   });
   return { ...(await createBackup(phone)), contents: await readCaseContents(phone.storage) };
 }

@@ -19,11 +19,11 @@ import { restoreBackup } from './restoreBackup';
 
 let backup;
 
-beforeAll(async () => {
-  backup = await createSampleBackup();
-});
-
 describe('with an open storage', () => {
+  beforeAll(async () => {
+    backup = await createSampleBackup();
+  });
+
   async function createPhoneWithBackupFile() {
     const phone = await createPhoneWithOtherCase();
     const uri = `${phone.services.fileSystem.pickedDirectory}picked.casebackup`;
@@ -69,6 +69,11 @@ describe('with an open storage', () => {
 });
 
 describe('without an open storage', () => {
+  // The group above covers chunk boundaries. This one has many more steps, so its files are small.
+  beforeAll(async () => {
+    backup = await createSampleBackup(1000);
+  });
+
   async function createPhoneWithoutKeys() {
     const { services, storage } = await createPhoneWithOtherCase();
     storage.close();

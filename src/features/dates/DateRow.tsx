@@ -1,6 +1,4 @@
 import { useRouter } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +7,8 @@ import { isReminderUpcoming } from '@/data/key-dates/reminders';
 import type { I18n } from '@/i18n/getI18n';
 import { useI18n } from '@/i18n/useI18n';
 import { useServices } from '@/platform/useServices';
-import { Badge } from '@/ui/Badge';
 import { useCardStyle } from '@/ui/Card';
+import { ConfirmationBadge } from '@/ui/ConfirmationBadge';
 import { joinSentences } from '@/ui/joinSentences';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -104,11 +102,7 @@ export const DateRow = memo(function DateRow({
           </Text>
         )}
         <View style={styles.badge}>
-          <Badge
-            label={status}
-            icon={confirmedWithClerk ? CircleCheck : CircleAlert}
-            tone={confirmedWithClerk ? 'success' : 'warning'}
-          />
+          <ConfirmationBadge label={status} isConfirmed={confirmedWithClerk} />
         </View>
       </Column>
     </Touchable>

@@ -1,7 +1,5 @@
 import { useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +7,8 @@ import { countDaysBetween, useToday } from '@/data/calendarDate';
 import { useCase } from '@/data/case/caseHooks';
 import type { KeyDate } from '@/data/key-dates/keyDatesRepository';
 import { useI18n } from '@/i18n/useI18n';
-import { Badge } from '@/ui/Badge';
 import { CardList } from '@/ui/Card';
+import { ConfirmationBadge } from '@/ui/ConfirmationBadge';
 import { joinSentences } from '@/ui/joinSentences';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -75,10 +73,10 @@ export function NextDateCard({ keyDate }: { keyDate: KeyDate }) {
       </Text>
       {details !== '' && <Text color="onBrandSecondary">{details}</Text>}
       <View style={styles.badge}>
-        <Badge
+        <ConfirmationBadge
           label={status}
-          icon={confirmedWithClerk ? CircleCheck : CircleAlert}
-          tone={confirmedWithClerk ? 'success' : 'accent'}
+          isConfirmed={confirmedWithClerk}
+          unconfirmedTone="accent"
         />
       </View>
     </Touchable>

@@ -33,3 +33,7 @@ test.each([
 test('formats a Spanish amount the way US papers print it', () => {
   expect(getI18n('es').format.amount(125_050)).toBe('$1,250.50');
 });
+
+test('spells out a Spanish Tuesday', () => {
+  expect(getI18n('es').format.weekdayDate('2027-01-12')).toMatch(/^Martes, 12 de ene/);
+});

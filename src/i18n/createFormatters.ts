@@ -26,8 +26,11 @@ export function createFormatters(locale: string) {
   return {
     /** Jan 21, 2027 */
     date: formatDate,
-    /** Thu, Jan 21, 2027 */
-    weekdayDate: createCapitalizedFormatter(DateTime.DATE_MED_WITH_WEEKDAY),
+    /** Thu, Jan 21, 2027. Spanish spells out the weekday, since "Mar" for Tuesday reads as March. */
+    weekdayDate: createCapitalizedFormatter({
+      ...DateTime.DATE_MED,
+      weekday: locale.startsWith('es') ? 'long' : 'short',
+    }),
     /** Thursday, January 21, 2027 */
     fullDate: createDateTimeFormatter(DateTime.DATE_HUGE),
     /** Thursday, Jan 21 */

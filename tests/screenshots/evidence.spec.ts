@@ -145,7 +145,10 @@ captureScreen('evidence-video', {
 captureScreen('evidence-pdf', {
   path: REPAIRS_PATH,
   case: 'sample',
-  act: openItem('City inspection'),
+  async act(page) {
+    await openItem('City inspection')(page);
+    await page.locator('canvas').first().waitFor();
+  },
 });
 captureScreen('evidence-note', {
   path: REPAIRS_PATH,

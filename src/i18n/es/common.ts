@@ -55,7 +55,7 @@ export const common: typeof english = {
   paperTypes: {
     notice: 'Aviso de desalojo (Notice to Quit)',
     summons: 'Citación o demanda (Summons, Complaint)',
-    judgment: 'Fallo (Judgment)',
+    judgment: 'Fallo o sentencia (Judgment)',
     other: 'Otro papel',
   },
   tabs: {
